@@ -1,0 +1,1 @@
+//! Face classifiers, free of HTTP and SQL.

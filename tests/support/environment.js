@@ -1,0 +1,10 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const initCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
+
+/** React Native's Jest environment with CanvasKit, so Skia draws real pixels. */
+module.exports = class extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.CanvasKit = await initCanvasKit();
+  }
+};
