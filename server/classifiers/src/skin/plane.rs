@@ -1,0 +1,123 @@
+//! Single-channel images and masks on the fixed grid in which skin is measured.
+
+use crate::landmarks::{Point, get_bounds};
+
+/// Width and height of the grid in pixels.
+pub(super) const SIDE: usize = 256;
+
+/// One value for each pixel of the grid, in row-major order.
+#[derive(Clone)]
+pub(super) struct Grid<T>(Vec<T>);
+
+pub(super) type Plane = Grid<f32>;
+pub(super) type Mask = Grid<bool>;
+
+impl<T: Copy> Grid<T> {
+    pub fn new(values: Vec<T>) -> Self {
+        assert_eq!(values.len(), SIDE * SIDE, "values must fill the grid");
+        Self(values)
+    }
+
+    /// Evaluates `compute` at the centre of each pixel.
+    pub fn from_fn(compute: impl Fn(Point) -> T) -> Self {
+        let get_center = |index| [(index % SIDE) as f32 + 0.5, (index / SIDE) as f32 + 0.5];
+        Self((0..SIDE * SIDE).map(get_center).map(compute).collect())
+    }
+
+    pub fn map<U>(&self, compute: impl Fn(T) -> U) -> Grid<U> {
+        Grid(self.0.iter().map(|&value| compute(value)).collect())
+    }
+
+    pub fn combine<U: Copy, V>(&self, other: &Grid<U>, compute: impl Fn(T, U) -> V) -> Grid<V> {
+        let pairs = self.0.iter().zip(&other.0);
+        Grid(pairs.map(|(&left, &right)| compute(left, right)).collect())
+    }
+
+    /// Returns the values of the pixels inside `mask`.
+    pub fn select(&self, mask: &Mask) -> Vec<T> {
+        let pairs = self.0.iter().zip(&mask.0);
+        pairs.filter(|pair| *pair.1).map(|pair| *pair.0).collect()
+    }
+}
+
+impl Plane {
+    /// Convolves with a Gaussian of standard deviation `sigma` pixels, with zeros outside the grid.
+    pub fn blur(&self, sigma: f32) -> Self {
+        let radius = (3.0 * sigma).ceil() as isize;
+        let weights =
+            (-radius..=radius).map(|offset| (-0.5 * (offset as f32 / sigma).powi(2)).exp());
+        let total: f32 = weights.clone().sum();
+        self.convolve(&weights.map(|weight| weight / total).collect::<Vec<_>>())
+    }
+
+    pub fn subtract(&self, other: &Self) -> Self {
+        self.combine(other, |left, right| left - right)
+    }
+
+    /// Applies the odd-length `kernel` along the rows and then the columns.
+    fn convolve(&self, kernel: &[f32]) -> Self {
+        let radius = kernel.len() / 2;
+        let mut padded_row = vec![0.0; SIDE + 2 * radius];
+        let mut padded_rows = vec![0.0; SIDE * (SIDE + 2 * radius)];
+        let targets = padded_rows.chunks_exact_mut(SIDE).skip(radius);
+        for (source, target) in self.0.chunks_exact(SIDE).zip(targets) {
+            padded_row[radius..radius + SIDE].copy_from_slice(source);
+            for (offset, &weight) in kernel.iter().enumerate() {
+                add_scaled(target, &padded_row[offset..], weight);
+            }
+        }
+        let mut values = vec![0.0; SIDE * SIDE];
+        for (row, target) in values.chunks_exact_mut(SIDE).enumerate() {
+            for (offset, &weight) in kernel.iter().enumerate() {
+                add_scaled(target, &padded_rows[(row + offset) * SIDE..], weight);
+            }
+        }
+        Self(values)
+    }
+}
+
+fn add_scaled(target: &mut [f32], source: &[f32], weight: f32) {
+    for (total, value) in target.iter_mut().zip(source) {
+        *total += weight * value;
+    }
+}
+
+impl Mask {
+    /// Selects the pixels whose centres are inside the polygon through `points[indices]`.
+    pub fn fill_polygon(points: &[Point], indices: &[usize]) -> Self {
+        let vertices: Vec<Point> = indices.iter().map(|&index| points[index]).collect();
+        let [low, high] = get_bounds(&vertices);
+        Self::from_fn(|[x, y]| {
+            (low[0]..high[0]).contains(&x)
+                && (low[1]..high[1]).contains(&y)
+                && is_inside_polygon([x, y], &vertices)
+        })
+    }
+
+    pub fn count_pixels(&self) -> usize {
+        self.0.iter().filter(|&&selected| selected).count()
+    }
+
+    pub fn unite(&self, other: &Self) -> Self {
+        self.combine(other, |left, right| left || right)
+    }
+
+    pub fn exclude(&self, other: &Self) -> Self {
+        self.combine(other, |left, right| left && !right)
+    }
+
+    /// Adds every pixel within `radius` pixels of the mask on both axes.
+    pub fn dilate(&self, radius: usize) -> Self {
+        let neighbour_counts = self.map(f32::from).convolve(&vec![1.0; 2 * radius + 1]);
+        neighbour_counts.map(|count| count > 0.0)
+    }
+}
+
+/// Even-odd rule: counts the edges that a ray to the right of the point crosses.
+fn is_inside_polygon([x, y]: Point, vertices: &[Point]) -> bool {
+    let edges = vertices.iter().zip(vertices.iter().cycle().skip(1));
+    let crossings = edges.filter(|([x0, y0], [x1, y1])| {
+        (*y0 > y) != (*y1 > y) && x < x0 + (y - y0) / (y1 - y0) * (x1 - x0)
+    });
+    crossings.count() % 2 == 1
+}
