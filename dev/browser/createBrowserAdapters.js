@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { camera } from '../../services/native/camera';
+import { createTestLogins } from '../testLogins';
+import { createFaceAdapters } from './createFaceAdapters';
+import { files } from './files';
+import { layoutDirection } from './layoutDirection';
+import { network } from './network';
+import { photoPicker } from './photoPicker';
+import { sharing } from './sharing';
+
+/**
+ * Returns stand-ins for the phone's capabilities, built on browser APIs.
+ *
+ * @param {{ apiUrl: string, inboxUrl: string }} addresses
+ * @returns {import('../../services/createServices').Adapters}
+ */
+export function createBrowserAdapters({ apiUrl, inboxUrl }) {
+  return {
+    ...createFaceAdapters(),
+    apiUrl,
+    camera,
+    createId: () => crypto.randomUUID(),
+    fetch: request => fetch(request),
+    files,
+    keyValueStore: AsyncStorage,
+    layoutDirection,
+    network,
+    photoPicker,
+    secureStore: AsyncStorage,
+    sharing,
+    signInShortcuts: createTestLogins(inboxUrl),
+  };
+}

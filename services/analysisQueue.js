@@ -1,0 +1,127 @@
+import { computeBeautyScore } from '../utils/face/beautyScore';
+import { requestAnalysis } from './analysisApi';
+import { isTransientError } from './apiError';
+import { createRetryWorker } from './retryWorker';
+
+function isAwaitingAnalysis(record) {
+  return (
+    record?.analysisStatus === 'pending' && record.syncStatus !== 'deleting'
+  );
+}
+
+function getResultFields(record, response) {
+  switch (record.kind) {
+    case 'face': {
+      const face = { ...record.face, attractiveness: response.attractiveness };
+      return { face: { ...face, beautyScore: computeBeautyScore(face) } };
+    }
+    case 'skin':
+      return { skin: response.skin };
+    default:
+      return { mood: response.mood };
+  }
+}
+
+/**
+ * Completes pending analyses. The records are the queue, so it survives a
+ * restart. A 422 is final; every other failure is retried.
+ */
+export function createAnalysisQueue({
+  api,
+  captureFiles,
+  connectivity,
+  faceAnalyzer,
+  records,
+}) {
+  const attemptsById = new Map();
+
+  async function createInput(record) {
+    if (record.kind === 'face') {
+      const embedding = await captureFiles.readEmbedding(record);
+      return { kind: 'attractiveness', embedding };
+    }
+    const crop = await faceAnalyzer.createAnalysisCrop(
+      await captureFiles.readPhoto(record),
+      await captureFiles.readLandmarks(record)
+    );
+    return { kind: record.kind, ...crop };
+  }
+
+  async function requestOutcome(record) {
+    try {
+      const response = await requestAnalysis(api, await createInput(record));
+      return {
+        analysisStatus: 'complete',
+        analysisVersion: response.analysisVersion,
+        ...getResultFields(record, response),
+      };
+    } catch (error) {
+      if (error.status === 422) {
+        return { analysisStatus: 'rejected', rejectionReason: error.code };
+      }
+      throw error;
+    }
+  }
+
+  async function runAttempt(id) {
+    const record = records.get(id);
+    if (isAwaitingAnalysis(record)) {
+      const outcome = await requestOutcome(record);
+      await records.updateMany([id], () => outcome);
+    }
+  }
+
+  /** Joins the attempt that is in flight for `id`, or starts one. */
+  function analyzeOnce(id) {
+    if (!attemptsById.has(id)) {
+      attemptsById.set(
+        id,
+        runAttempt(id).finally(() => attemptsById.delete(id))
+      );
+    }
+    return attemptsById.get(id);
+  }
+
+  async function analyzePendingRecords() {
+    let recordError = null;
+    for (const { id } of records.list().filter(isAwaitingAnalysis)) {
+      try {
+        await analyzeOnce(id);
+      } catch (error) {
+        if (isTransientError(error)) {
+          throw error;
+        }
+        // A fault in one record must not block the records after it.
+        recordError = error;
+      }
+    }
+    if (recordError) {
+      throw recordError;
+    }
+  }
+
+  const worker = createRetryWorker({
+    task: analyzePendingRecords,
+    connectivity,
+  });
+
+  return {
+    start: worker.start,
+
+    /**
+     * Analyses a new draft now. On success the record is `complete` or
+     * `rejected`. On failure it stays `pending` and the queue takes over.
+     *
+     * @param {string} id
+     * @throws {import('./apiError').ApiError} With code `timeout` after 30 s.
+     */
+    async analyzeRecord(id) {
+      try {
+        await analyzeOnce(id);
+      } catch (error) {
+        worker.scheduleRetry(error);
+        throw error;
+      }
+    },
+  };
+}

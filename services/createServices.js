@@ -1,0 +1,59 @@
+import { createAnalysisQueue } from './analysisQueue';
+import { createApiClient } from './apiClient';
+import { createCaptureService } from './captures';
+import { createConnectivityService } from './connectivity';
+import { createFaceAnalyzer } from './faceAnalyzer';
+import { createCaptureFiles } from './records/captureFiles';
+import { createRecordRepository } from './records/recordRepository';
+import { createSessionService } from './session';
+import { createSettingsService } from './settings';
+
+/**
+ * The device capabilities that an entry point hands in.
+ *
+ * @typedef {ReturnType<typeof import('./native/createNativeAdapters').createNativeAdapters>} Adapters
+ * @typedef {ReturnType<typeof createServices>} Services
+ */
+
+/**
+ * Builds every service once. Each factory picks its dependencies by name from
+ * the adapters and the services before it.
+ *
+ * @param {Adapters} adapters
+ */
+export function createServices(adapters) {
+  const services = { adapters };
+  const getDependencies = () => ({ ...adapters, ...services });
+
+  services.settings = createSettingsService(getDependencies());
+  services.session = createSessionService(getDependencies());
+  services.connectivity = createConnectivityService(getDependencies());
+  services.api = createApiClient(getDependencies());
+  services.faceAnalyzer = createFaceAnalyzer(getDependencies());
+  services.captureFiles = createCaptureFiles(getDependencies());
+  services.records = createRecordRepository(getDependencies());
+  services.captures = createCaptureService(getDependencies());
+  services.analysis = createAnalysisQueue(getDependencies());
+
+  return {
+    ...services,
+
+    /** Reads device storage. Call it before any other method. */
+    async load() {
+      await Promise.all([
+        services.settings.load(),
+        services.session.load(),
+        services.records.load(),
+      ]);
+    },
+
+    /** Starts the background workers and returns the function that stops them. */
+    start() {
+      const stopFunctions = [
+        services.connectivity.start(),
+        services.analysis.start(),
+      ];
+      return () => stopFunctions.forEach(stop => stop());
+    },
+  };
+}

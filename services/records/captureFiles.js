@@ -1,0 +1,76 @@
+const CAPTURES_DIRECTORY = 'captures';
+
+const getDirectory = id => `${CAPTURES_DIRECTORY}/${id}`;
+const getPhotoPath = id => `${getDirectory(id)}/photo.jpg`;
+const getLandmarksPath = id => `${getDirectory(id)}/landmarks.json`;
+const getEmbeddingPath = id => `${getDirectory(id)}/embedding.json`;
+
+/**
+ * The photo, landmarks and embedding of each record, in a directory named by
+ * the record's ID. A restored scan downloads its photo on first use.
+ */
+export function createCaptureFiles({ files, api, faceAnalyzer }) {
+  const downloadsById = new Map();
+
+  async function downloadPhoto({ id, photoKey }) {
+    const buffer = await api.request('GET', '/media/{key}', {
+      params: { path: { key: photoKey } },
+      parseAs: 'arrayBuffer',
+    });
+    await files.write(getPhotoPath(id), new Uint8Array(buffer));
+  }
+
+  /** Returns the photo's path, after downloading the photo if necessary. */
+  async function ensurePhoto(record) {
+    const path = getPhotoPath(record.id);
+    if (record.photoKey && !(await files.exists(path))) {
+      if (!downloadsById.has(record.id)) {
+        downloadsById.set(
+          record.id,
+          downloadPhoto(record).finally(() => downloadsById.delete(record.id))
+        );
+      }
+      await downloadsById.get(record.id);
+    }
+    return path;
+  }
+
+  /** @returns {Promise<{ bytes: Uint8Array, width: number, height: number }>} */
+  async function readPhoto(record) {
+    const bytes = await files.readBytes(await ensurePhoto(record));
+    return { ...record.photo, bytes };
+  }
+
+  /** @returns {Promise<number[][]>} 468 points in 0-1 image coordinates. */
+  async function readLandmarks(record) {
+    return JSON.parse(await files.readText(getLandmarksPath(record.id)));
+  }
+
+  /** Returns the embedding, which is computed from the photo on first use. */
+  async function readEmbedding(record) {
+    const path = getEmbeddingPath(record.id);
+    if (await files.exists(path)) {
+      return JSON.parse(await files.readText(path));
+    }
+    const embedding = await faceAnalyzer.computeEmbedding(
+      await readPhoto(record),
+      await readLandmarks(record)
+    );
+    await files.write(path, JSON.stringify(embedding));
+    return embedding;
+  }
+
+  return {
+    readPhoto,
+    readLandmarks,
+    readEmbedding,
+    getPhotoUri: async record => files.getUri(await ensurePhoto(record)),
+    createPhotoUploadPart: async record =>
+      files.createUploadPart(await ensurePhoto(record)),
+    writePhoto: (id, bytes) => files.write(getPhotoPath(id), bytes),
+    writeLandmarks: (id, landmarks) =>
+      files.write(getLandmarksPath(id), JSON.stringify(landmarks)),
+    listIds: () => files.listDirectory(CAPTURES_DIRECTORY),
+    remove: id => files.removeDirectory(getDirectory(id)),
+  };
+}

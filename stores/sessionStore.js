@@ -1,0 +1,13 @@
+import { useStore } from 'zustand';
+
+import { useServices } from './servicesContext';
+
+/** Subscribes to a part of the session state. */
+export function useSessionStore(selector) {
+  return useStore(useServices().session.store, selector);
+}
+
+/** @returns {import('../services/session').User | null} Null for a guest. */
+export function useUser() {
+  return useSessionStore(state => state.user);
+}

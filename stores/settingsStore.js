@@ -1,0 +1,8 @@
+import { useStore } from 'zustand';
+
+import { useServices } from './servicesContext';
+
+/** Subscribes to a part of this phone's settings. */
+export function useSettingsStore(selector) {
+  return useStore(useServices().settings.store, selector);
+}
