@@ -1,0 +1,39 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import getPort from 'get-port';
+
+import { dropDatabase, getDatabaseUrl } from './database';
+import { startStack } from './startStack';
+
+/**
+ * Starts a stack on a new database and media directory, for one test or
+ * benchmark. `stop` removes both.
+ *
+ * @param {Record<string, string>} [environment] Further server settings.
+ */
+export async function startTemporaryStack(environment) {
+  const databaseName = `lumela_test_${randomBytes(8).toString('hex')}`;
+  const stack = await startStack({
+    databaseUrl: getDatabaseUrl(databaseName),
+    mediaDirectory: await mkdtemp(path.join(tmpdir(), 'lumela-media-')),
+    apiPort: await getPort({ host: '127.0.0.1' }),
+    environment: {
+      // Every simulated phone shares the loopback address.
+      CLIENT_RATE_LIMIT_MULTIPLIER: '10000',
+      DATABASE_POOL_SIZE: '5',
+      RUST_LOG: 'error',
+      ...environment,
+    },
+  });
+  return {
+    ...stack,
+    async stop() {
+      await stack.stop('SIGKILL');
+      await dropDatabase(stack.databaseUrl);
+      await rm(stack.mediaDirectory, { recursive: true, force: true });
+    },
+  };
+}
