@@ -21,3 +21,8 @@ export class PhotoRejectedError extends Error {
     this.reason = reason;
   }
 }
+
+/** A rejection handler for an image decoder's promise. */
+export function throwUnreadableImage(cause) {
+  throw new PhotoRejectedError('unreadable_image', { cause });
+}
