@@ -1,0 +1,9 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { TabBar } from '../../components/TabBar';
+
+const renderTabBar = props => <TabBar {...props} />;
+
+export default function TabsLayout() {
+  return <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }} />;
+}

@@ -1,0 +1,13 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '../utils/theme';
+
+/** @returns {number} distance from the screen's bottom edge to pinned content */
+export function useBottomInset() {
+  return Math.max(useSafeAreaInsets().bottom, spacing.md);
+}
+
+/** @returns {number} bottom padding that keeps content above the tab bar */
+export function useTabBarClearance() {
+  return useBottomInset() + sizes.tabBar + spacing.md;
+}
