@@ -24,7 +24,6 @@ const PAPER_THEME = {
     onSurfaceVariant: colors.secondary,
     outline: colors.inputBorder,
     error: colors.error,
-    backdrop: colors.scrim,
   },
 };
 

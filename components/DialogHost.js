@@ -15,9 +15,7 @@ export function DialogHost() {
 
   const cancelDialog = () => closeDialog(null);
   return (
-    // Portals stack in mount order, so each dialog remounts above open sheets.
     <Overlay
-      key={dialog.id}
       isVisible={isOpen}
       onClose={cancelDialog}
       label={dialog.title}

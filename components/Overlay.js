@@ -1,9 +1,44 @@
-import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { useEffect, useState } from 'react';
+import {
+  BackHandler,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { registerOverlay } from '../stores/overlayStore';
+import { colors } from '../utils/theme';
+
+const TRANSITION = { duration: 220, easing: Easing.out(Easing.cubic) };
+const SLIDE_DISTANCE = 32;
+
+/** Animates `progress` to 1 or 0, and stays mounted until it reaches 0. */
+function useTransitionProgress(isVisible) {
+  const progress = useSharedValue(0);
+  const [isMounted, setIsMounted] = useState(isVisible);
+  if (isVisible && !isMounted) setIsMounted(true);
+
+  useEffect(() => {
+    if (!isMounted) return;
+    progress.set(
+      withTiming(isVisible ? 1 : 0, TRANSITION, isFinished => {
+        if (isFinished && !isVisible) scheduleOnRN(setIsMounted, false);
+      })
+    );
+  }, [isMounted, isVisible, progress]);
+
+  return { progress, isMounted };
+}
 
 /**
  * The modal layer under sheets and dialogs: scrim, Android back button and
@@ -14,8 +49,8 @@ import { registerOverlay } from '../stores/overlayStore';
  * @param {boolean} props.isVisible
  * @param {() => void} props.onClose
  * @param {string} props.label accessibility label of the dialog
- * @param {object} props.style style of the panel
  * @param {'center' | 'flex-end'} props.placement
+ * @param {object} props.style style of the panel
  */
 export function Overlay({
   isVisible,
@@ -25,37 +60,59 @@ export function Overlay({
   style,
   children,
 }) {
-  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const { progress, isMounted } = useTransitionProgress(isVisible);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
+  }));
+
   useEffect(() => (isVisible ? registerOverlay() : undefined), [isVisible]);
 
+  useEffect(() => {
+    if (!isVisible || Platform.OS !== 'android') return undefined;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => listener.remove();
+  }, [isVisible, onClose]);
+
+  if (!isMounted) return null;
   return (
     <Portal>
-      <KeyboardAvoidingView behavior='padding' style={styles.layer}>
-        <View style={styles.layer}>
-          <Modal
-            visible={isVisible}
-            onDismiss={onClose}
-            overlayAccessibilityLabel={t('common.dismiss')}
-            style={[styles.modal, { justifyContent: placement }]}
-            contentContainerStyle={styles.content}
+      <Animated.View
+        aria-hidden={!isVisible}
+        style={[styles.scrim, !isVisible && styles.closing, fadeStyle]}
+      >
+        <KeyboardAvoidingView
+          behavior='padding'
+          style={[styles.layer, { justifyContent: placement, paddingTop: top }]}
+        >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <Animated.View
+            role='dialog'
+            aria-modal
+            aria-label={label}
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, style, slideStyle]}
           >
-            <View
-              role='dialog'
-              aria-label={label}
-              style={[styles.panel, style]}
-            >
-              {children}
-            </View>
-          </Modal>
-        </View>
-      </KeyboardAvoidingView>
+            {children}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </Animated.View>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { flex: 1, pointerEvents: 'box-none' },
-  modal: { marginBottom: 0 },
-  content: { flexShrink: 1 },
+  scrim: { flex: 1, overflow: 'hidden', backgroundColor: colors.scrim },
+  closing: { pointerEvents: 'none' },
+  layer: { flex: 1 },
   panel: { flexShrink: 1 },
 });

@@ -29,10 +29,7 @@ export function closeDialog(value) {
 export function showDialog(dialog) {
   closeDialog(null);
   return new Promise(resolve => {
-    useDialogStore.setState(state => ({
-      dialog: { ...dialog, id: (state.dialog?.id ?? 0) + 1, resolve },
-      isOpen: true,
-    }));
+    useDialogStore.setState({ dialog: { ...dialog, resolve }, isOpen: true });
   });
 }
 
