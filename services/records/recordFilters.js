@@ -1,3 +1,5 @@
+import { compareOldestFirst } from '../../utils/scanHistory';
+
 /** @typedef {import('./recordSchema').StoredRecord} StoredRecord */
 
 /**
@@ -37,8 +39,5 @@ export function isSyncable(record) {
 
 /** Sort order for records with `capturedAt`: newest first. */
 export function compareNewestFirst(first, second) {
-  return (
-    Date.parse(second.capturedAt) - Date.parse(first.capturedAt) ||
-    Date.parse(second.createdAt) - Date.parse(first.createdAt)
-  );
+  return compareOldestFirst(second, first);
 }
