@@ -1,31 +1,78 @@
-import { useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Carousel } from 'react-native-reanimated-carousel';
 
 import { Button } from '../components/Button';
-import { Checkbox } from '../components/Checkbox';
-import { Notice } from '../components/Notice';
+import { DisclaimerCard } from '../components/onboarding/DisclaimerCard';
+import { OnboardingHeader } from '../components/onboarding/OnboardingHeader';
+import { Slide } from '../components/onboarding/Slide';
+import { SlideDots } from '../components/onboarding/SlideDots';
+import { createSlides } from '../components/onboarding/slides';
 import { Screen } from '../components/Screen';
-import { useUpdateSettings } from '../hooks/useUpdateSettings';
+import { useOnboarding } from '../hooks/useOnboarding';
+
+/** Leaves taps and vertical drags to the slide's content. */
+const configurePanGesture = gesture => gesture.activeOffsetX([-10, 10]);
 
 export default function OnboardingScreen() {
   const { t } = useTranslation();
-  const updateSettings = useUpdateSettings();
-  const [isChecked, setIsChecked] = useState(false);
+  const onboarding = useOnboarding();
+  const carouselRef = useRef(null);
+  const slides = createSlides(t);
+  const lastIndex = slides.length - 1;
+
+  const renderSlide = ({ item, index }) => (
+    <Slide {...item}>
+      {index === lastIndex && (
+        <DisclaimerCard
+          isChecked={onboarding.isChecked}
+          onChange={onboarding.setIsChecked}
+        />
+      )}
+    </Slide>
+  );
+
   return (
-    <Screen>
-      <Notice message={t('common.disclaimer')} />
-      <Checkbox
-        label={t('onboarding.understand')}
-        isChecked={isChecked}
-        onChange={setIsChecked}
-      />
-      <Button
-        label={t('common.continue')}
-        disabled={!isChecked}
-        onPress={() =>
-          updateSettings({ disclaimerAcceptedAt: new Date().toISOString() })
-        }
+    <Screen
+      isScrollable={false}
+      hasFooterDivider={false}
+      header={<OnboardingHeader />}
+      footer={
+        <>
+          <SlideDots
+            slideCount={slides.length}
+            activeIndex={onboarding.slideIndex}
+          />
+          {onboarding.slideIndex === lastIndex ? (
+            <Button
+              label={t('common.continue')}
+              disabled={!onboarding.isChecked}
+              onPress={onboarding.acceptDisclaimer}
+            />
+          ) : (
+            <Button
+              label={t('onboarding.next')}
+              onPress={() => carouselRef.current.next()}
+            />
+          )}
+        </>
+      }
+    >
+      <Carousel
+        ref={carouselRef}
+        data={slides}
+        loop={false}
+        defaultIndex={onboarding.slideIndex}
+        renderItem={renderSlide}
+        onSnapToItem={onboarding.setSlideIndex}
+        onConfigurePanGesture={configurePanGesture}
+        style={styles.carousel}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  carousel: { flex: 1 },
+});

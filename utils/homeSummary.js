@@ -1,0 +1,84 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
+import { computeMetricDelta, METRICS } from './metrics';
+import { isWithinTolerance } from './tolerances';
+
+const SKIN_SCAN_INTERVAL_DAYS = 7;
+
+const listUsableScans = (scans, kind) =>
+  scans.filter(
+    scan => scan.kind === kind && scan.analysisStatus !== 'rejected'
+  );
+
+function findChange(metric, [scan, ...olderScans]) {
+  const previousScan = olderScans.find(
+    older => metric.readValue(older) !== null
+  );
+  const delta = previousScan
+    ? computeMetricDelta(metric, previousScan, scan)
+    : null;
+  if (delta === null) return null;
+  return {
+    delta,
+    since: previousScan.capturedAt,
+    isBeyondTolerance: !isWithinTolerance(metric.name, delta),
+  };
+}
+
+/**
+ * @typedef {object} HomeSummary
+ * @property {object} scan the scan that the card opens
+ * @property {import('./metrics').Metric} metric the metric in the ring
+ * @property {{ delta: number, since: string, isBeyondTolerance: boolean } | null} change
+ *   against the previous scan that has a value
+ * @property {{ metric: import('./metrics').Metric, value: number | null }[]} details
+ */
+
+/**
+ * Selects the content of Home's card: the latest face scan with the latest
+ * skin texture, or the latest skin scan when there is no face scan.
+ *
+ * @param {object[]} scans the user's history, newest first
+ * @param {{ hideBeautyScores: boolean }} settings
+ * @returns {HomeSummary | null} null without a usable scan
+ */
+export function createHomeSummary(scans, { hideBeautyScores }) {
+  const faceScans = listUsableScans(scans, 'face');
+  const skinScans = listUsableScans(scans, 'skin');
+  const latestScans = { face: faceScans[0], skin: skinScans[0] };
+  const leadScans = latestScans.face ? faceScans : skinScans;
+  if (leadScans.length === 0) return null;
+
+  const faceMetricNames = hideBeautyScores
+    ? ['symmetry']
+    : ['beautyScore', 'symmetry'];
+  const metricNames = latestScans.face
+    ? [...faceMetricNames, 'texture']
+    : ['texture', 'evenness', 'redness', 'shine'];
+  const [metric, ...detailMetrics] = metricNames
+    .map(name => METRICS[name])
+    .filter(({ kind }) => latestScans[kind]);
+
+  return {
+    scan: leadScans[0],
+    metric,
+    change: findChange(metric, leadScans),
+    details: detailMetrics.map(detail => ({
+      metric: detail,
+      value: detail.readValue(latestScans[detail.kind]),
+    })),
+  };
+}
+
+/**
+ * @param {object[]} scans the user's history, newest first
+ * @param {Date} now
+ * @returns {number | null} days since the last skin scan once the next one is
+ *   due, else null
+ */
+export function getDueSkinScanAge(scans, now) {
+  const [latestScan] = listUsableScans(scans, 'skin');
+  if (!latestScan) return null;
+  const dayCount = differenceInCalendarDays(now, latestScan.capturedAt);
+  return dayCount >= SKIN_SCAN_INTERVAL_DAYS ? dayCount : null;
+}
