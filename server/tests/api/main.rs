@@ -1,0 +1,4 @@
+//! Integration tests over real HTTP, PostgreSQL and SMTP. They need only `DATABASE_URL`.
+
+mod scans;
+mod support;

@@ -1,0 +1,234 @@
+//! Runs the real server binary against its own database, media directory and SMTP sink.
+
+mod client;
+mod database;
+pub mod fixtures;
+pub mod google;
+mod mail;
+mod process;
+
+use std::collections::HashMap;
+use std::path::PathBuf;
+use std::process::Output;
+
+use serde_json::{Value, json};
+use sha2::{Digest, Sha256};
+use sqlx::PgPool;
+use tempfile::TempDir;
+use uuid::Uuid;
+
+pub use client::{Client, Reply};
+use database::TestDatabase;
+pub use mail::{Mail, MailSink};
+pub use process::ServerProcess;
+
+pub struct TestApp {
+    /// Declared first, so that the process ends before its database is dropped.
+    pub server: ServerProcess,
+    /// A client without a session.
+    pub guest: Client,
+    pub mail: MailSink,
+    pub pool: PgPool,
+    pub media_directory: TempDir,
+    environment: HashMap<String, String>,
+    _database: TestDatabase,
+}
+
+pub struct TestUser {
+    pub id: Uuid,
+    pub email: String,
+    pub token: String,
+    pub client: Client,
+}
+
+/// An e-mail sign-in that was requested and not yet redeemed.
+pub struct PendingSignIn {
+    pub email: String,
+    pub verifier: String,
+    pub mail: Mail,
+}
+
+impl PendingSignIn {
+    pub fn build_link_body(&self) -> Value {
+        json!({ "codeVerifier": self.verifier, "token": self.mail.get_token() })
+    }
+
+    pub fn build_code_body(&self) -> Value {
+        json!({ "codeVerifier": self.verifier, "email": self.email, "code": self.mail.get_code() })
+    }
+}
+
+pub fn generate_verifier() -> String {
+    Uuid::new_v4().to_string()
+}
+
+pub fn compute_challenge(verifier: &str) -> String {
+    hex::encode(Sha256::digest(verifier))
+}
+
+impl TestApp {
+    pub async fn start() -> Self {
+        Self::start_with(&[]).await
+    }
+
+    /// `overrides` are environment variables of the server.
+    pub async fn start_with(overrides: &[(&str, &str)]) -> Self {
+        let database = TestDatabase::create().await;
+        let mail = MailSink::start().await;
+        let media_directory = TempDir::new().unwrap();
+        let media_url = url::Url::from_directory_path(media_directory.path()).unwrap();
+        let defaults = [
+            ("DATABASE_URL", database.url.as_str()),
+            ("DATABASE_POOL_SIZE", "4"),
+            ("BIND_ADDRESS", "127.0.0.1:0"),
+            ("PUBLIC_URL", "https://api.lumela.test"),
+            ("APP_URL", ""),
+            ("SESSION_SECRET", "0123456789abcdef0123456789abcdef"),
+            ("SMTP_URL", &mail.url),
+            ("MAIL_FROM", "Lumela <hello@lumela.test>"),
+            ("CONTACT_EMAIL", "support@lumela.test"),
+            ("MEDIA_URL", media_url.as_str()),
+            ("GOOGLE_CLIENT_ID", ""),
+            ("TRUSTED_PROXIES", ""),
+            ("CLIENT_RATE_LIMIT_MULTIPLIER", "1000"),
+            ("RUST_LOG", "info"),
+        ];
+        let environment = defaults
+            .iter()
+            .chain(overrides)
+            .map(|&(name, value)| (name.into(), value.into()))
+            .collect();
+        let server = ServerProcess::start(&environment).await;
+        Self {
+            guest: Client::new(&server.url),
+            pool: database.connect(),
+            server,
+            mail,
+            media_directory,
+            environment,
+            _database: database,
+        }
+    }
+
+    /// Starts another server on the same database and media store.
+    pub async fn start_instance(&self) -> ServerProcess {
+        ServerProcess::start(&self.environment).await
+    }
+
+    /// Runs the binary to completion, with the server's environment and `overrides`.
+    pub fn run_command(&self, arguments: &[&str], overrides: &[(&str, &str)]) -> Output {
+        process::build_command(&self.environment)
+            .envs(overrides.iter().copied())
+            .args(arguments)
+            .output()
+            .unwrap()
+    }
+
+    pub fn run_sweeps(&self) {
+        let output = self.run_command(&["sweep"], &[]);
+        assert!(
+            output.status.success(),
+            "{}",
+            String::from_utf8_lossy(&output.stderr)
+        );
+    }
+
+    pub async fn execute_sql(&self, statement: &'static str) {
+        sqlx::raw_sql(statement).execute(&self.pool).await.unwrap();
+    }
+
+    pub async fn count_rows(&self, table: &str) -> i64 {
+        let statement = sqlx::AssertSqlSafe(format!("SELECT count(*) FROM {table}"));
+        sqlx::query_scalar(statement)
+            .fetch_one(&self.pool)
+            .await
+            .unwrap()
+    }
+
+    pub fn list_stored_objects(&self) -> Vec<PathBuf> {
+        let list_directory =
+            |path: PathBuf| path.read_dir().unwrap().map(|entry| entry.unwrap().path());
+        list_directory(self.media_directory.path().into())
+            .flat_map(list_directory)
+            .collect()
+    }
+
+    pub async fn post_email_request(&self, email: &str, verifier: &str) -> Reply {
+        let body = json!({ "email": email, "language": "en", "codeChallenge": compute_challenge(verifier) });
+        self.guest.post("/auth/email", &body).await
+    }
+
+    pub async fn request_sign_in(&self, email: &str) -> PendingSignIn {
+        let verifier = generate_verifier();
+        self.post_email_request(email, &verifier)
+            .await
+            .assert_status(202);
+        PendingSignIn {
+            email: email.into(),
+            verifier,
+            mail: self.mail.get_latest(email),
+        }
+    }
+
+    /// Signs in through the e-mail that the server sends.
+    pub async fn sign_in(&self, email: &str) -> TestUser {
+        let pending = self.request_sign_in(email).await;
+        let session = self
+            .guest
+            .post("/auth/verify", &pending.build_link_body())
+            .await
+            .assert_status(200)
+            .json();
+        let token = session["token"].as_str().unwrap().to_owned();
+        TestUser {
+            id: session["user"]["id"].as_str().unwrap().parse().unwrap(),
+            email: email.into(),
+            client: self.guest.with_token(&token),
+            token,
+        }
+    }
+
+    /// Creates a user with a unique address and a display name.
+    pub async fn create_user(&self) -> TestUser {
+        let user = self
+            .sign_in(&format!("{}@example.com", Uuid::new_v4()))
+            .await;
+        user.client
+            .patch("/me", &json!({ "displayName": "Test User" }))
+            .await
+            .assert_status(200);
+        user
+    }
+
+    pub async fn create_moderator(&self) -> TestUser {
+        let user = self.create_user().await;
+        assert!(
+            self.run_command(&["grant-moderator", &user.email], &[])
+                .status
+                .success()
+        );
+        user
+    }
+}
+
+impl TestUser {
+    /// Uploads a small JPEG and returns its key.
+    pub async fn upload_photo(&self) -> String {
+        let reply = self
+            .client
+            .upload(fixtures::encode_jpeg(64, 48))
+            .await
+            .assert_status(201);
+        reply.json()["key"].as_str().unwrap().to_owned()
+    }
+
+    /// Saves a face scan with its own photo and returns the scan.
+    pub async fn create_scan(&self) -> Value {
+        let scan = fixtures::build_face_scan(&self.upload_photo().await);
+        self.client
+            .post("/scans", &scan)
+            .await
+            .assert_status(201)
+            .json()
+    }
+}

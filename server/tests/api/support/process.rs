@@ -1,0 +1,73 @@
+use std::collections::HashMap;
+use std::io::{BufRead, BufReader};
+use std::process::{Child, Command, Stdio};
+use std::thread::{self, JoinHandle};
+
+use tokio::sync::oneshot;
+
+/// A running server. Dropping the value kills it.
+pub struct ServerProcess {
+    pub url: String,
+    pub child: Child,
+    log_reader: Option<JoinHandle<String>>,
+}
+
+pub fn build_command(environment: &HashMap<String, String>) -> Command {
+    let mut command = Command::new(env!("CARGO_BIN_EXE_lumela-server"));
+    command.envs(environment);
+    command
+}
+
+impl ServerProcess {
+    /// Returns once the server has logged the address that it listens on.
+    pub async fn start(environment: &HashMap<String, String>) -> Self {
+        let mut child = build_command(environment)
+            .stderr(Stdio::piped())
+            .spawn()
+            .unwrap();
+        let lines = BufReader::new(child.stderr.take().unwrap()).lines();
+        let (url_sender, url_receiver) = oneshot::channel();
+        let log_reader = thread::spawn(move || {
+            let mut url_sender = Some(url_sender);
+            let mut log = String::new();
+            for line in lines.map(Result::unwrap) {
+                if let Some((_, url)) = line.split_once("listening on ")
+                    && let Some(sender) = url_sender.take()
+                {
+                    sender.send(url.to_owned()).unwrap();
+                }
+                log += &line;
+                log.push('\n');
+            }
+            log
+        });
+        let mut process = Self {
+            url: String::new(),
+            child,
+            log_reader: Some(log_reader),
+        };
+        process.url = url_receiver
+            .await
+            .expect("the server exited during startup");
+        process
+    }
+
+    /// Kills the server and returns its log.
+    pub fn kill(&mut self) -> String {
+        self.child.kill().unwrap();
+        self.child.wait().unwrap();
+        self.log_reader
+            .take()
+            .map(|reader| reader.join().unwrap())
+            .unwrap_or_default()
+    }
+}
+
+impl Drop for ServerProcess {
+    fn drop(&mut self) {
+        let log = self.kill();
+        if thread::panicking() {
+            eprintln!("server log:\n{log}");
+        }
+    }
+}
