@@ -1,12 +1,17 @@
+import { createAccountService } from './account/accountService';
+import { createSessionClosure } from './account/sessionClosure';
 import { createAnalysisQueue } from './analysisQueue';
 import { createApiClient } from './apiClient';
+import { createAuthService } from './auth';
 import { createCaptureService } from './captures';
 import { createConnectivityService } from './connectivity';
+import { createDataExport } from './export/dataExport';
 import { createFaceAnalyzer } from './faceAnalyzer';
 import { createCaptureFiles } from './records/captureFiles';
 import { createRecordRepository } from './records/recordRepository';
 import { createSessionService } from './session';
 import { createSettingsService } from './settings';
+import { createSyncService } from './sync/syncService';
 
 /**
  * The device capabilities that an entry point hands in.
@@ -34,6 +39,11 @@ export function createServices(adapters) {
   services.records = createRecordRepository(getDependencies());
   services.captures = createCaptureService(getDependencies());
   services.analysis = createAnalysisQueue(getDependencies());
+  services.sync = createSyncService(getDependencies());
+  services.sessionClosure = createSessionClosure(getDependencies());
+  services.auth = createAuthService(getDependencies());
+  services.account = createAccountService(getDependencies());
+  services.dataExport = createDataExport(getDependencies());
 
   return {
     ...services,
@@ -44,7 +54,10 @@ export function createServices(adapters) {
         services.settings.load(),
         services.session.load(),
         services.records.load(),
+        services.auth.load(),
       ]);
+      await services.sessionClosure.load();
+      await services.sync.load();
     },
 
     /** Starts the background workers and returns the function that stops them. */
@@ -52,6 +65,8 @@ export function createServices(adapters) {
       const stopFunctions = [
         services.connectivity.start(),
         services.analysis.start(),
+        services.sync.start(),
+        services.sessionClosure.start(),
       ];
       return () => stopFunctions.forEach(stop => stop());
     },

@@ -6,14 +6,17 @@ import { parseStoredJson } from './storedJson';
 
 const TOKEN_KEY = 'sessionToken';
 const USER_KEY = 'sessionUser';
+const REVOCATION_KEY = 'sessionRevocation';
 const userSchema = z.looseObject({ id: z.string() });
+const revocationSchema = z.object({ code: z.string(), userId: z.string() });
 
 /**
  * @typedef {import('../types/api').components['schemas']['User']} User
  * @typedef {object} SessionState
  * @property {string | null} token
  * @property {User | null} user Null for a guest.
- * @property {{ code: string, userId: string } | null} revocation Set when the server ended the session.
+ * @property {{ code: string, userId: string } | null} revocation Set when the server ended
+ *   the session, and kept across restarts until `clearRevocation`.
  */
 
 /** The signed-in user and the session token. */
@@ -26,8 +29,8 @@ export function createSessionService({ keyValueStore, secureStore }) {
   }));
   const enqueueWrite = createSerialQueue();
 
-  async function removeSession(revocation) {
-    store.setState({ token: null, user: null, revocation });
+  async function removeSession() {
+    store.setState({ token: null, user: null });
     await keyValueStore.removeItem(USER_KEY);
     await secureStore.removeItem(TOKEN_KEY);
   }
@@ -42,11 +45,15 @@ export function createSessionService({ keyValueStore, secureStore }) {
       const userText = await keyValueStore.getItem(USER_KEY);
       const user = parseStoredJson(userText, userSchema);
       const token = await secureStore.getItem(TOKEN_KEY);
+      const revocationText = await keyValueStore.getItem(REVOCATION_KEY);
+      store.setState({
+        revocation: parseStoredJson(revocationText, revocationSchema),
+      });
       if (user && token) {
         store.setState({ token, user });
       } else {
         // The iOS keychain survives a reinstall; the stored user does not.
-        await removeSession(null);
+        await removeSession();
       }
     },
 
@@ -56,7 +63,7 @@ export function createSessionService({ keyValueStore, secureStore }) {
         await keyValueStore.removeItem(USER_KEY);
         await secureStore.setItem(TOKEN_KEY, token);
         await keyValueStore.setItem(USER_KEY, JSON.stringify(user));
-        store.setState({ token, user, revocation: null });
+        store.setState({ token, user });
       }),
 
     /** @param {User} user Ignored unless it is the signed-in user. */
@@ -68,7 +75,7 @@ export function createSessionService({ keyValueStore, secureStore }) {
         }
       }),
 
-    end: () => enqueueWrite(() => removeSession(null)),
+    end: () => enqueueWrite(() => removeSession()),
 
     /**
      * Ends the session after a 401, unless `token` belongs to an earlier one.
@@ -79,8 +86,20 @@ export function createSessionService({ keyValueStore, secureStore }) {
       enqueueWrite(async () => {
         const state = store.getState();
         if (state.token === token) {
-          await removeSession({ code, userId: state.user.id });
+          const revocation = { code, userId: state.user.id };
+          await keyValueStore.setItem(
+            REVOCATION_KEY,
+            JSON.stringify(revocation)
+          );
+          await removeSession();
+          store.setState({ revocation });
         }
+      }),
+
+    clearRevocation: () =>
+      enqueueWrite(async () => {
+        await keyValueStore.removeItem(REVOCATION_KEY);
+        store.setState({ revocation: null });
       }),
   };
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { camera } from '../../services/native/camera';
 import { createTestLogins } from '../testLogins';
+import { createAccountAdapters } from './createAccountAdapters';
 import { createFaceAdapters } from './createFaceAdapters';
 import { files } from './files';
 import { layoutDirection } from './layoutDirection';
@@ -17,6 +18,7 @@ import { sharing } from './sharing';
  */
 export function createBrowserAdapters({ apiUrl, inboxUrl }) {
   return {
+    ...createAccountAdapters(),
     ...createFaceAdapters(),
     apiUrl,
     camera,

@@ -19,9 +19,16 @@ export const CANNED_ANALYSES = {
   mood: { label: 'calm', confidence: 0.8 },
 };
 
+const getEmptyFeed = () => ({
+  body: { changes: [], cursor: 0, hasMore: false },
+});
+
 /** The handlers that a new fake API starts with, by route. */
 export const CANNED_HANDLERS = {
   'GET /me': () => ({ body: CANNED_USER }),
+  'GET /moods': getEmptyFeed,
+  'GET /notes': getEmptyFeed,
+  'GET /scans': getEmptyFeed,
   'POST /ai/analyze': ({ body: { kind } }) => ({
     body: { analysisVersion: 1, [kind]: CANNED_ANALYSES[kind] },
   }),

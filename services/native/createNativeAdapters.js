@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { camera } from './camera';
+import { createAccountAdapters } from './createAccountAdapters';
 import { createFaceAdapters } from './createFaceAdapters';
 import { files } from './files';
 import { layoutDirection } from './layoutDirection';
@@ -21,6 +22,7 @@ export function createNativeAdapters({ apiUrl }) {
     throw new Error('apiUrl is missing: set LUMELA_API_URL for the build');
   }
   return {
+    ...createAccountAdapters(),
     ...createFaceAdapters(),
     apiUrl,
     camera,

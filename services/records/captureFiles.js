@@ -64,6 +64,10 @@ export function createCaptureFiles({ files, api, faceAnalyzer }) {
     readPhoto,
     readLandmarks,
     readEmbedding,
+    hasPhoto: id => files.exists(getPhotoPath(id)),
+    listFileNames: id => files.listDirectory(getDirectory(id)),
+    readFile: (id, fileName) =>
+      files.readBytes(`${getDirectory(id)}/${fileName}`),
     getPhotoUri: async record => files.getUri(await ensurePhoto(record)),
     createPhotoUploadPart: async record =>
       files.createUploadPart(await ensurePhoto(record)),

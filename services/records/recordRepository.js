@@ -156,6 +156,19 @@ export function createRecordRepository({
     putMany: records => enqueueWrite(() => writeRecords(records)),
 
     /**
+     * Writes and erases the records that `getChanges` returns. No other write
+     * runs between its reads of the repository and these changes.
+     *
+     * @param {() => { upserts: Omit<StoredRecord, 'formatVersion'>[], erasedIds: string[] }} getChanges
+     */
+    applyChanges: getChanges =>
+      enqueueWrite(async () => {
+        const { upserts, erasedIds } = getChanges();
+        await writeRecords(upserts);
+        await eraseRecords(erasedIds);
+      }),
+
+    /**
      * Saves records for the current user, and queues the syncable ones for
      * upload. Also moves a guest's records into the account.
      *

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createFakeApi } from '../../dev/fakeApi/createFakeApi';
+import { createAccountAdapters } from './createAccountAdapters';
 import { createMemoryFiles, createMemoryKeyValueStore } from './memoryStorage';
 
 function createTestNetwork() {
@@ -28,6 +29,7 @@ function createTestNetwork() {
 export function createTestAdapters(overrides) {
   const fakeApi = createFakeApi();
   return {
+    ...createAccountAdapters(),
     apiUrl: 'http://api.test',
     createId: randomUUID,
     fakeApi,

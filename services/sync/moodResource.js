@@ -1,0 +1,112 @@
+import { compareNewestFirst } from '../records/recordFilters';
+
+const isSavedMood = record => record.kind === 'mood' && record.saved;
+const isSynced = record => record.syncStatus === 'synced';
+
+/**
+ * Moods. The server keys them by date and the phone by UUID, so changes are
+ * matched by date. Only a synced mood is ever erased here: one that waits for
+ * its analysis or upload stays until the server has compared it.
+ *
+ * @returns {import('./syncRun').Resource}
+ */
+export function createMoodResource({ createId, records }) {
+  const listMoods = run => run.listRecords().filter(isSavedMood);
+
+  async function upload(run, { date, mood, capturedAt, analysisVersion }) {
+    await run.request('PUT', '/moods/{date}', {
+      params: { path: { date } },
+      body: {
+        mood: mood.label,
+        confidence: mood.confidence,
+        capturedAt,
+        analysisVersion,
+      },
+    });
+    return 'synced';
+  }
+
+  function createRestoredMood(run, { id: date, record }) {
+    return {
+      id: createId(),
+      kind: 'mood',
+      ownerId: run.userId,
+      saved: true,
+      syncStatus: 'synced',
+      createdAt: record.capturedAt,
+      capturedAt: record.capturedAt,
+      analysisStatus: 'complete',
+      analysisVersion: record.analysisVersion,
+      rejectionReason: null,
+      date,
+      photo: null,
+      faceBox: null,
+      mood: { label: record.mood, confidence: record.confidence },
+    };
+  }
+
+  /** Returns the local changes that follow from one day's change on the server. */
+  function mergeDay(run, change, moodsOfDay) {
+    const remoteTime = change.record && Date.parse(change.record.capturedAt);
+    const isSameCapture = mood => Date.parse(mood.capturedAt) === remoteTime;
+    const isDeletedHere = moodsOfDay.some(
+      mood =>
+        mood.syncStatus === 'deleting' &&
+        Date.parse(mood.capturedAt) >= remoteTime
+    );
+    const shouldRestore =
+      change.record && !isDeletedHere && !moodsOfDay.some(isSameCapture);
+    return {
+      upserts: shouldRestore ? [createRestoredMood(run, change)] : [],
+      erasedIds: moodsOfDay
+        .filter(mood => isSynced(mood) && !isSameCapture(mood))
+        .map(mood => mood.id),
+    };
+  }
+
+  function mergeChanges(run, changes) {
+    const moods = listMoods(run);
+    const days = changes.map(change =>
+      mergeDay(
+        run,
+        change,
+        moods.filter(mood => mood.date === change.id)
+      )
+    );
+    return {
+      upserts: days.flatMap(day => day.upserts),
+      erasedIds: days.flatMap(day => day.erasedIds),
+    };
+  }
+
+  /** Returns the IDs of synced moods that lost to a later one of their date. */
+  function listSupersededIds(run) {
+    const seenDates = new Set();
+    const supersededIds = [];
+    for (const mood of listMoods(run)
+      .filter(isSynced)
+      .sort(compareNewestFirst)) {
+      if (seenDates.has(mood.date)) {
+        supersededIds.push(mood.id);
+      }
+      seenDates.add(mood.date);
+    }
+    return supersededIds;
+  }
+
+  return {
+    path: '/moods',
+    includes: isSavedMood,
+    createDeletionBody: moods => ({
+      moods: moods.map(({ date, capturedAt }) => ({ date, capturedAt })),
+    }),
+    upload,
+    applyChanges: (run, changes) =>
+      records.applyChanges(() => mergeChanges(run, changes)),
+    finish: run =>
+      records.applyChanges(() => ({
+        upserts: [],
+        erasedIds: listSupersededIds(run),
+      })),
+  };
+}
