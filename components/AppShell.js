@@ -39,7 +39,12 @@ export function AppShell({ children }) {
         <LocaleProvider direction={direction}>
           <View dir={direction} style={styles.fill}>
             <PaperProvider theme={PAPER_THEME}>
-              <View aria-hidden={hasOpenOverlay} style={styles.fill}>
+              {/* Not collapsable, so toggling it never reparents the screens. */}
+              <View
+                collapsable={false}
+                aria-hidden={hasOpenOverlay}
+                style={styles.fill}
+              >
                 {children}
               </View>
               <DialogHost />

@@ -1,11 +1,29 @@
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
 
-import { colors } from '../utils/theme';
+import { colors, radii, shadows, spacing } from '../utils/theme';
 import { playHaptic } from './haptics';
 import { ListRow } from './ListRow';
 
-const TRACK_COLORS = { true: colors.primary, false: colors.inputBorder };
+const THUMB_SIZE = 26;
+const THUMB_TRAVEL = 20;
+const TRANSITION = { duration: 160 };
+
+function SwitchIndicator({ isOn }) {
+  // A growing spacer moves the thumb toward the end edge in both directions.
+  const spacerStyle = useAnimatedStyle(() => ({
+    width: withTiming(isOn ? THUMB_TRAVEL : 0, TRANSITION),
+  }));
+  return (
+    <View style={[styles.track, isOn && styles.activeTrack]}>
+      <Animated.View style={spacerStyle} />
+      <View style={styles.thumb} />
+    </View>
+  );
+}
 
 /**
  * A `ListRow` that is one switch. Other props go to `ListRow`.
@@ -23,25 +41,26 @@ export function SwitchRow({ value, onValueChange, ...props }) {
       role='switch'
       aria-checked={value}
       onPress={toggleValue}
-      trailing={
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={value}
-            color={colors.card}
-            thumbColor={colors.card}
-            trackColor={TRACK_COLORS}
-            style={styles.switch}
-          />
-        </View>
-      }
+      trailing={<SwitchIndicator isOn={value} />}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  indicator: {
-    pointerEvents: 'none',
+  track: {
+    flexDirection: 'row',
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * spacing.xxs,
+    padding: spacing.xxs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.inputBorder,
   },
-  switch: { height: 26 },
+  activeTrack: { backgroundColor: colors.primary },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { useLanguage } from '../hooks/useLanguage';
 import { colors, radii, sizes, spacing } from '../utils/theme';
 import { AppText } from './AppText';
 
@@ -23,6 +24,7 @@ export function TextField({
   contentStyle,
   ...props
 }) {
+  const textAlign = useLanguage().isRtl && !isLeftToRight ? 'right' : 'left';
   return (
     <View style={[styles.field, style]}>
       <AppText aria-hidden variant='label'>
@@ -35,7 +37,11 @@ export function TextField({
         outlineColor={colors.inputBorder}
         placeholderTextColor={colors.secondary}
         outlineStyle={styles.outline}
-        style={[styles.input, !props.multiline && styles.singleLine]}
+        style={[
+          styles.input,
+          { textAlign },
+          !props.multiline && styles.singleLine,
+        ]}
         contentStyle={[
           props.multiline && styles.multilineContent,
           isLeftToRight && styles.leftToRight,
@@ -55,8 +61,7 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  // `textAlign` overrides Paper's default, so that the typed script decides.
-  input: { backgroundColor: colors.card, textAlign: 'auto' },
+  input: { backgroundColor: colors.card },
   singleLine: { height: sizes.control },
   multilineContent: { minHeight: 96, paddingTop: spacing.md },
   outline: { borderRadius: radii.button },

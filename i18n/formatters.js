@@ -1,6 +1,6 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import { intlFormat } from 'date-fns/intlFormat';
-import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { parseISO } from 'date-fns/parseISO';
@@ -14,6 +14,7 @@ const MINUS_SIGN = '\u2212';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
+const MAX_DAYS_WITHOUT_YEAR = 180;
 const DATE_STYLES = {
   short: { month: 'short', day: 'numeric' },
   long: { month: 'long', day: 'numeric' },
@@ -86,7 +87,7 @@ function createDateFormatters({ deviceLocale, language, uses24hourClock, t }) {
     .join('-');
 
   /**
-   * Adds the year to a date outside the current year.
+   * Adds the year to a date more than `MAX_DAYS_WITHOUT_YEAR` from today.
    *
    * @param {DateInput} input
    * @param {keyof typeof DATE_STYLES} [style]
@@ -94,7 +95,9 @@ function createDateFormatters({ deviceLocale, language, uses24hourClock, t }) {
   function formatDate(input, style = 'short') {
     const date = convertToDate(input);
     const options = DATE_STYLES[style];
-    const year = options.month && !isThisYear(date) ? 'numeric' : undefined;
+    const dayCount = Math.abs(differenceInCalendarDays(date, Date.now()));
+    const needsYear = options.month && dayCount > MAX_DAYS_WITHOUT_YEAR;
+    const year = needsYear ? 'numeric' : undefined;
     return intlFormat(date, { ...options, year }, { locale });
   }
 

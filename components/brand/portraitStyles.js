@@ -13,7 +13,7 @@ export const PORTRAIT_STYLES = {
     lips: ['#9E4D4C', '#B8625C'],
     hair: '#33221E',
     hairHighlight: '#5C4038',
-    garment: colors.page,
+    garment: colors.decoration,
     backHair:
       'M0 17C16 17 26 27 26 39C26 43 25 46 23 49C46 57 60 80 59 112C58 128 54 142 48 150H-48C-54 142-58 128-59 112C-60 80-46 57-23 49C-25 46-26 43-26 39C-26 27-16 17 0 17Z',
     frontHair:

@@ -41,7 +41,8 @@ function ScanTile({ kind, icon, title, subtitle, isFilled, children }) {
 /** The Face Scan and Skin Scan tiles. */
 export function ScanTiles() {
   const { t } = useTranslation();
-  const swatchOverlap = { marginStart: useIsCompact() ? -15 : -9 };
+  const isCompact = useIsCompact();
+  const swatchOverlap = { marginStart: isCompact ? -15 : -9 };
   return (
     <View style={styles.row}>
       <ScanTile
@@ -51,7 +52,7 @@ export function ScanTiles() {
         title={t('home.tiles.faceScan')}
         subtitle={t('home.faceScanSubtitle')}
       >
-        <FaceMesh height={62} color={colors.tintStrong} />
+        <FaceMesh height={isCompact ? 52 : 60} color={colors.tintStrong} />
       </ScanTile>
       <ScanTile
         kind='skin'

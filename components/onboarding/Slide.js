@@ -1,11 +1,13 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { colors, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { SlideArt } from './SlideArt';
 
 /** One slide of `createSlides`, with `children` below its text. */
 export function Slide({ title, message, art, children }) {
+  const titleVariant = useIsCompact() ? 'title' : 'display';
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -13,7 +15,7 @@ export function Slide({ title, message, art, children }) {
     >
       <SlideArt {...art} />
       <View style={styles.text}>
-        <AppText role='heading' variant='display' align='center'>
+        <AppText role='heading' variant={titleVariant} align='center'>
           {title}
         </AppText>
         <AppText align='center' color={colors.secondary}>
@@ -28,6 +30,7 @@ export function Slide({ title, message, art, children }) {
 const styles = StyleSheet.create({
   slide: {
     flexGrow: 1,
+    justifyContent: 'center',
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

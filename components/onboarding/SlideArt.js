@@ -6,11 +6,10 @@ import { colors, spacing } from '../../utils/theme';
 import { Portrait, PORTRAIT_ASPECT_RATIO } from '../brand/Portrait';
 import { Chip } from '../Chip';
 
-const MAX_PORTRAIT_HEIGHT = 400;
 /** Below this portrait height the chips would cover the face. */
 const MIN_HEIGHT_FOR_CHIPS = 230;
 const CHIP_POSITIONS = [
-  { top: '17%', start: 0 },
+  { top: '21%', start: 0 },
   { top: '66%', end: 0 },
   { top: '80%', start: spacing.sm },
 ];
@@ -27,8 +26,7 @@ export function SlideArt({ styleName, guidePath, chips }) {
   const [area, setArea] = useState({ width: 0, height: 0 });
   const height = Math.min(
     area.height,
-    (area.width * 0.84) / PORTRAIT_ASPECT_RATIO,
-    MAX_PORTRAIT_HEIGHT
+    (area.width * 0.9) / PORTRAIT_ASPECT_RATIO
   );
   return (
     <View
@@ -71,7 +69,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: 88,
+    minHeight: 72,
+    maxHeight: 420,
   },
   stage: {
     position: 'absolute',
