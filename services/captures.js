@@ -1,6 +1,5 @@
-import { lightFormat } from 'date-fns';
-
 import { MAX_SAVED_SCANS } from '../config/limits';
+import { formatCalendarDate } from '../utils/calendarDate';
 import { getLandmarkBounds } from '../utils/face/landmarkBounds';
 import { createSerialQueue } from '../utils/serialQueue';
 import { isHistoryScan } from './records/recordFilters';
@@ -15,7 +14,7 @@ export class ScanLimitError extends Error {
 
 function getKindFields({ kind, subject, capturedAt, measurement }) {
   if (kind === 'mood') {
-    const date = lightFormat(new Date(capturedAt), 'yyyy-MM-dd');
+    const date = formatCalendarDate(new Date(capturedAt));
     return { date, mood: null };
   }
   const { captureConditions, advice, face } = measurement;

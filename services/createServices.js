@@ -7,6 +7,7 @@ import { createCaptureService } from './captures';
 import { createConnectivityService } from './connectivity';
 import { createDataExport } from './export/dataExport';
 import { createFaceAnalyzer } from './faceAnalyzer';
+import { createNoteService } from './notes';
 import { createCaptureFiles } from './records/captureFiles';
 import { createRecordRepository } from './records/recordRepository';
 import { createSessionService } from './session';
@@ -44,6 +45,7 @@ export function createServices(adapters) {
   services.auth = createAuthService(getDependencies());
   services.account = createAccountService(getDependencies());
   services.dataExport = createDataExport(getDependencies());
+  services.notes = createNoteService(getDependencies());
 
   return {
     ...services,

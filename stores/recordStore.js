@@ -6,6 +6,7 @@ import {
   isHistoryScan,
   isVisibleTo,
 } from '../services/records/recordFilters';
+import { usePendingDeletionStore } from './pendingDeletionStore';
 import { useServices } from './servicesContext';
 import { useSessionStore } from './sessionStore';
 
@@ -31,10 +32,13 @@ export function useRecord(id) {
 export function useVisibleRecords() {
   const recordsById = useRecordStore(state => state.recordsById);
   const userId = useSessionStore(selectUserId);
+  const deletedIds = usePendingDeletionStore(state => state.ids);
   return useMemo(
     () =>
-      Object.values(recordsById).filter(record => isVisibleTo(record, userId)),
-    [recordsById, userId]
+      Object.values(recordsById).filter(
+        record => isVisibleTo(record, userId) && !deletedIds.includes(record.id)
+      ),
+    [recordsById, userId, deletedIds]
   );
 }
 

@@ -1,4 +1,6 @@
-import { isFuture, isValid, parse } from 'date-fns';
+import { isFuture } from 'date-fns/isFuture';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
 
 const EXIF_DATE_FORMAT = 'yyyy:MM:dd HH:mm:ss';
 /** Cameras with an unset clock write 1970, 1980 or 2000. */

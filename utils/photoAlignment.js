@@ -1,18 +1,12 @@
-const LEFT_EYE_CORNERS = [33, 133];
-const RIGHT_EYE_CORNERS = [362, 263];
+import { getCenter, LANDMARKS } from './face/faceMesh';
+
 /** Distance between the eye centres, and their height, as fractions of the view. */
 const EYE_DISTANCE_FRACTION = 0.3;
 const EYE_HEIGHT_FRACTION = 0.42;
 
-function getEyeCenter(landmarks, photo, [firstIndex, secondIndex]) {
-  return {
-    x:
-      ((landmarks[firstIndex][0] + landmarks[secondIndex][0]) / 2) *
-      photo.width,
-    y:
-      ((landmarks[firstIndex][1] + landmarks[secondIndex][1]) / 2) *
-      photo.height,
-  };
+function getPixelCenter(landmarks, photo, indices) {
+  const [x, y] = getCenter(landmarks, indices);
+  return { x: x * photo.width, y: y * photo.height };
 }
 
 /**
@@ -27,8 +21,9 @@ function getEyeCenter(landmarks, photo, [firstIndex, secondIndex]) {
  *   rectangle, and its rotation in radians about the rectangle's centre.
  */
 export function computeAlignedFrame({ landmarks, photo, viewSize }) {
-  const left = getEyeCenter(landmarks, photo, LEFT_EYE_CORNERS);
-  const right = getEyeCenter(landmarks, photo, RIGHT_EYE_CORNERS);
+  // The person's right eye is on the left of the photo.
+  const left = getPixelCenter(landmarks, photo, LANDMARKS.rightEyeCorners);
+  const right = getPixelCenter(landmarks, photo, LANDMARKS.leftEyeCorners);
   const eyeDistance = Math.hypot(right.x - left.x, right.y - left.y);
   const scale = (EYE_DISTANCE_FRACTION * viewSize) / eyeDistance;
   const rotation = -Math.atan2(right.y - left.y, right.x - left.x);

@@ -1,0 +1,157 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { computeMetricDelta } from '../../utils/metrics';
+import { colors, spacing } from '../../utils/theme';
+import { isWithinTolerance, RETAKE_TOLERANCES } from '../../utils/tolerances';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { OptionSheet } from '../OptionSheet';
+import { TrendChart } from './TrendChart';
+
+function ChangeSummary({ metric, firstScan, scan }) {
+  const { t } = useTranslation();
+  const { formatDate, formatDelta } = useFormatters();
+  if (scan === firstScan) {
+    return <AppText variant='caption'>{t('tracker.firstScan')}</AppText>;
+  }
+  const delta = computeMetricDelta(metric, firstScan, scan);
+  const date = formatDate(firstScan.capturedAt);
+  return (
+    <AppText variant='caption'>
+      {isWithinTolerance(metric.name, delta)
+        ? t('tracker.steadySince', { date })
+        : t('tracker.changeSince', {
+            delta: formatDelta(delta, metric.decimals),
+            date,
+          })}
+    </AppText>
+  );
+}
+
+function LegendItem({ label, swatchStyle }) {
+  return (
+    <View style={styles.legendItem}>
+      <View style={swatchStyle} />
+      <AppText variant='footnote' style={styles.legendLabel}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+/**
+ * The chart of one metric, with the selected point's value and a metric picker.
+ *
+ * @param {object} props
+ * @param {NonNullable<ReturnType<typeof import('../../hooks/useChartMetric').useChartMetric>>} props.chart
+ * @param {{ date: string }[]} props.notes
+ */
+export function TrendCard({ chart, notes }) {
+  const { metric, metrics, trendScans, selectMetric } = chart;
+  const { t } = useTranslation();
+  const { formatDay, formatMetric, formatNumber } = useFormatters();
+  const [selectedId, setSelectedId] = useState(null);
+  const [isPickerVisible, setPickerVisible] = useState(false);
+  const scan =
+    trendScans.find(({ id }) => id === selectedId) ?? trendScans.at(-1);
+  const tolerance = RETAKE_TOLERANCES[metric.name];
+  const toleranceDecimals = Number.isInteger(tolerance)
+    ? 0
+    : Math.max(1, metric.decimals);
+
+  return (
+    <Card style={styles.card}>
+      <View>
+        <View style={styles.headline}>
+          <View style={styles.value}>
+            <AppText variant='score' testID='chart-value'>
+              {formatMetric(metric, metric.readValue(scan))}
+            </AppText>
+            <AppText variant='captionStrong'>
+              {formatDay(scan.capturedAt)}
+            </AppText>
+          </View>
+          <Button
+            isSmall
+            variant='tinted'
+            label={t(`metrics.${metric.name}`)}
+            trailingIcon='chevron-down'
+            accessibilityHint={t('tracker.chooseMetric')}
+            onPress={() => setPickerVisible(true)}
+          />
+        </View>
+        <ChangeSummary metric={metric} firstScan={trendScans[0]} scan={scan} />
+      </View>
+      <TrendChart
+        scans={trendScans}
+        metric={metric}
+        notes={notes}
+        selectedId={scan.id}
+        onSelect={setSelectedId}
+      />
+      <View style={styles.legend}>
+        <LegendItem
+          swatchStyle={styles.bandSwatch}
+          label={t('tracker.bandLegend', {
+            tolerance: formatNumber(tolerance, toleranceDecimals),
+          })}
+        />
+        {notes.length > 0 && (
+          <LegendItem
+            swatchStyle={styles.noteSwatch}
+            label={t('tracker.noteLegend')}
+          />
+        )}
+      </View>
+      <OptionSheet
+        isVisible={isPickerVisible}
+        onClose={() => setPickerVisible(false)}
+        title={t('tracker.chooseMetric')}
+        options={metrics.map(({ name }) => ({
+          value: name,
+          label: t(`metrics.${name}`),
+        }))}
+        selectedValue={metric.name}
+        onSelect={selectMetric}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingVertical: spacing.md },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  value: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  legendItem: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+  },
+  legendLabel: { flexShrink: 1 },
+  bandSwatch: {
+    width: 16,
+    height: 10,
+    borderRadius: 3,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.inset,
+  },
+  noteSwatch: {
+    width: 7,
+    height: 7,
+    backgroundColor: colors.secondary,
+    transform: [{ rotate: '45deg' }],
+  },
+});
