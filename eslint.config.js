@@ -32,7 +32,11 @@ module.exports = defineConfig([
   {
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
+      // `fast-check` and `i18next` document their default export's members.
+      'import/no-named-as-default-member': 'off',
       'no-empty': 'error',
+      // Playwright fixtures must destructure their first parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
   {
