@@ -56,7 +56,7 @@ export function assertJsonBody(definition, body, label) {
 export const ERROR_RESPONSE = {
   content: {
     'application/json': {
-      schema: { $ref: '#/components/schemas/ErrorEnvelope' },
+      schema: { $ref: '#/components/schemas/ErrorResponse' },
     },
   },
 };
