@@ -21,7 +21,7 @@ pub struct FaceCrop {
     points: Vec<Point>,
 }
 
-/// A square grid of pixels laid over the crop, with its rows parallel to the eyes.
+/// A grid of pixels laid over the crop, with its rows parallel to the eyes.
 pub(crate) struct Viewport {
     /// Position of the grid's top-left corner in the crop.
     origin: Point,
@@ -75,12 +75,12 @@ impl FaceCrop {
         points.map(|&point| viewport.map_from_crop(point)).collect()
     }
 
-    /// Returns `side` rows of `side` RGB pixels, each the area average of the crop's samples
+    /// Returns `height` rows of `width` RGB pixels, each the area average of the crop's samples
     /// mapped through `transfer_table`. The crop's border is replicated.
     pub(crate) fn resample(
         &self,
         viewport: &Viewport,
-        side: usize,
+        [width, height]: [usize; 2],
         transfer_table: &[f32; 256],
     ) -> Vec<[f32; 3]> {
         let pixel_size = get_distance([0.0, 0.0], viewport.step);
@@ -89,7 +89,7 @@ impl FaceCrop {
             .map(|index| (index as f32 + 0.5) / count as f32)
             .collect();
         let average_pixel = |index: usize| {
-            let (column, row) = ((index % side) as f32, (index / side) as f32);
+            let (column, row) = ((index % width) as f32, (index / width) as f32);
             let mut sum = [0.0; 3];
             for y_offset in &offsets {
                 for x_offset in &offsets {
@@ -99,7 +99,7 @@ impl FaceCrop {
             }
             sum.map(|value| value / (count * count) as f32)
         };
-        (0..side * side).map(average_pixel).collect()
+        (0..width * height).map(average_pixel).collect()
     }
 
     fn add_bilinear_sample(&self, [x, y]: Point, transfer_table: &[f32; 256], sum: &mut [f32; 3]) {

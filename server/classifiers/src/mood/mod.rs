@@ -16,13 +16,13 @@ use utoipa::ToSchema;
 use crate::crop::{FaceCrop, Viewport};
 use crate::error::Rejection;
 use crate::landmarks::{Point, get_bounds, get_distance};
-use rules::{Evidence, select_mood};
+use rules::{EyeApertures, select_mood};
 
 const INPUT_SIDE: usize = 112;
 /// Side of the network's input, as a multiple of the longer side of the landmark box.
 const INPUT_BOX_SCALE: f32 = 1.15;
-/// Upper lid, lower lid, outer corner and inner corner of each eye.
-const EYE_LANDMARKS: [[usize; 4]; 2] = [[159, 145, 33, 133], [386, 374, 263, 362]];
+const EYE_CORNERS: [[usize; 2]; 2] = [[33, 133], [263, 362]];
+const EYELIDS: [[usize; 2]; 2] = [[159, 145], [386, 374]];
 /// As a fraction of the distance between the outer eye corners; a real eye is near 0.3.
 const MIN_EYE_WIDTH: f32 = 0.1;
 
@@ -78,10 +78,7 @@ impl MoodClassifier {
         let eye_apertures = measure_eye_apertures(&points)?;
         let input = build_input(crop, &aligned, &points);
         let expressions = self.run_network(input).map_err(MoodError::Inference)?;
-        Ok(select_mood(&Evidence {
-            expressions: expressions.into(),
-            eye_apertures,
-        }))
+        Ok(select_mood(expressions.into(), eye_apertures))
     }
 
     fn run_network(
@@ -95,17 +92,14 @@ impl MoodClassifier {
     }
 }
 
-/// Returns each eye's lid gap divided by its width, for `points` aligned to the eyes.
-fn measure_eye_apertures(points: &[Point]) -> Result<[f32; 2], Rejection> {
-    let [right, left] = EYE_LANDMARKS.map(|indices| {
-        let [upper, lower, outer, inner] = indices.map(|index| points[index]);
-        let width = get_distance(outer, inner);
-        if width < MIN_EYE_WIDTH {
-            return Err(Rejection::EyesNotVisible);
-        }
-        Ok(get_distance(upper, lower) / width)
-    });
-    Ok([right?, left?])
+/// `points` must be aligned to the eyes.
+fn measure_eye_apertures(points: &[Point]) -> Result<EyeApertures, Rejection> {
+    let measure_span = |[from, to]: [usize; 2]| get_distance(points[from], points[to]);
+    let [right_width, left_width] = EYE_CORNERS.map(measure_span);
+    if right_width.min(left_width) < MIN_EYE_WIDTH {
+        return Err(Rejection::EyesNotVisible);
+    }
+    Ok(EYELIDS.map(|lids| 2.0 * measure_span(lids) / (right_width + left_width)))
 }
 
 /// Returns the levelled square around the landmark box as NHWC sRGB levels, 0 to 255.
@@ -114,6 +108,10 @@ fn build_input(crop: &FaceCrop, aligned: &Viewport, points: &[Point]) -> NdTenso
     let side = INPUT_BOX_SCALE * (high[0] - low[0]).max(high[1] - low[1]);
     let origin = array::from_fn(|axis| (low[axis] + high[axis] - side) / 2.0);
     let viewport = aligned.reframe(origin, side / INPUT_SIDE as f32);
-    let pixels = crop.resample(&viewport, INPUT_SIDE, &array::from_fn(|level| level as f32));
+    let pixels = crop.resample(
+        &viewport,
+        [INPUT_SIDE; 2],
+        &array::from_fn(|level| level as f32),
+    );
     NdTensor::from_data([1, INPUT_SIDE, INPUT_SIDE, 3], pixels.into_flattened())
 }

@@ -2,16 +2,18 @@
 
 use super::{MoodLabel, MoodResult};
 
-const MIN_WINK_ASYMMETRY: f32 = 0.04;
+/// Difference of the two lid gaps over their sum. The mesh barely follows a closing eyelid.
+const MIN_WINK_ASYMMETRY: f32 = 0.03;
 const MIN_SURPRISE_PROBABILITY: f32 = 0.5;
-const MIN_SMILE_PROBABILITY: f32 = 0.1;
+/// The network calls a closed-lip smile neutral, but gives a neutral face under 0.01.
+const MIN_SMILE_PROBABILITY: f32 = 0.02;
 const MAX_TIRED_APERTURE: f32 = 0.25;
 const MIN_FROWN_PROBABILITY: f32 = 0.02;
 /// Median aperture of relaxed, open eyes.
 const OPEN_APERTURE: f32 = 0.355;
 
 /// Probabilities of the network's classes, grouped by the mood that they support.
-#[derive(Debug, Clone, Copy, Default)]
+#[derive(Debug, Clone, Copy)]
 pub(super) struct Expressions {
     smile: f32,
     frown: f32,
@@ -28,18 +30,14 @@ impl From<[f32; 7]> for Expressions {
     }
 }
 
-#[derive(Debug, Clone, Copy)]
-pub(super) struct Evidence {
-    pub expressions: Expressions,
-    /// Lid gap divided by eye width, for each eye.
-    pub eye_apertures: [f32; 2],
-}
+/// Each eye's lid gap divided by the mean width of both eyes, which a turned head does not skew.
+pub(super) type EyeApertures = [f32; 2];
 
 /// Returns the first mood whose support exceeds 0.5, else calm.
 ///
 /// The confidence is that support. For calm it is 1 minus the strongest support of another mood.
-pub(super) fn select_mood(evidence: &Evidence) -> MoodResult {
-    let supports = compute_supports(evidence);
+pub(super) fn select_mood(expressions: Expressions, apertures: EyeApertures) -> MoodResult {
+    let supports = compute_supports(expressions, apertures);
     let strongest = supports.iter().map(|rule| rule.1).fold(0.0, f32::max);
     let (label, support) = supports
         .into_iter()
@@ -52,13 +50,15 @@ pub(super) fn select_mood(evidence: &Evidence) -> MoodResult {
 }
 
 /// Returns each rule's support from 0 to 1, in order of precedence.
-fn compute_supports(evidence: &Evidence) -> [(MoodLabel, f32); 5] {
+fn compute_supports(
+    expressions: Expressions,
+    [right, left]: EyeApertures,
+) -> [(MoodLabel, f32); 5] {
     let Expressions {
         smile,
         frown,
         surprise,
-    } = evidence.expressions;
-    let [right, left] = evidence.eye_apertures;
+    } = expressions;
     let asymmetry = (right - left).abs() / (right + left).max(f32::EPSILON);
     let droop = (OPEN_APERTURE - (right + left) / 2.0).max(0.0);
     [
@@ -72,7 +72,7 @@ fn compute_supports(evidence: &Evidence) -> [(MoodLabel, f32); 5] {
         ),
         (
             MoodLabel::Happy,
-            weigh_probability(smile, MIN_SMILE_PROBABILITY),
+            weigh_probability((smile - frown).max(0.0), MIN_SMILE_PROBABILITY),
         ),
         (
             MoodLabel::Tired,

@@ -2,8 +2,8 @@
 
 use crate::landmarks::{Point, get_bounds};
 
-/// Width and height of the grid in pixels.
-pub(super) const SIDE: usize = 256;
+pub(super) const WIDTH: usize = 256;
+pub(super) const HEIGHT: usize = 320;
 
 /// One value for each pixel of the grid, in row-major order.
 #[derive(Clone)]
@@ -14,14 +14,21 @@ pub(super) type Mask = Grid<bool>;
 
 impl<T: Copy> Grid<T> {
     pub fn new(values: Vec<T>) -> Self {
-        assert_eq!(values.len(), SIDE * SIDE, "values must fill the grid");
+        assert_eq!(values.len(), WIDTH * HEIGHT, "values must fill the grid");
         Self(values)
     }
 
     /// Evaluates `compute` at the centre of each pixel.
     pub fn from_fn(compute: impl Fn(Point) -> T) -> Self {
-        let get_center = |index| [(index % SIDE) as f32 + 0.5, (index / SIDE) as f32 + 0.5];
-        Self((0..SIDE * SIDE).map(get_center).map(compute).collect())
+        let get_center = |index| [(index % WIDTH) as f32 + 0.5, (index / WIDTH) as f32 + 0.5];
+        Self((0..WIDTH * HEIGHT).map(get_center).map(compute).collect())
+    }
+
+    /// Returns the value of a pixel. The grid's border is replicated.
+    pub fn get_pixel(&self, column: isize, row: isize) -> T {
+        let column = column.clamp(0, WIDTH as isize - 1) as usize;
+        let row = row.clamp(0, HEIGHT as isize - 1) as usize;
+        self.0[row * WIDTH + column]
     }
 
     pub fn map<U>(&self, compute: impl Fn(T) -> U) -> Grid<U> {
@@ -54,22 +61,33 @@ impl Plane {
         self.combine(other, |left, right| left - right)
     }
 
+    /// Returns the central differences along the rows and along the columns.
+    pub fn compute_gradient(&self) -> [Self; 2] {
+        [[1, 0], [0, 1]].map(|[column_step, row_step]| {
+            Self::from_fn(|[x, y]| {
+                let [column, row] = [x as isize, y as isize];
+                let next = self.get_pixel(column + column_step, row + row_step);
+                (next - self.get_pixel(column - column_step, row - row_step)) / 2.0
+            })
+        })
+    }
+
     /// Applies the odd-length `kernel` along the rows and then the columns.
     fn convolve(&self, kernel: &[f32]) -> Self {
         let radius = kernel.len() / 2;
-        let mut padded_row = vec![0.0; SIDE + 2 * radius];
-        let mut padded_rows = vec![0.0; SIDE * (SIDE + 2 * radius)];
-        let targets = padded_rows.chunks_exact_mut(SIDE).skip(radius);
-        for (source, target) in self.0.chunks_exact(SIDE).zip(targets) {
-            padded_row[radius..radius + SIDE].copy_from_slice(source);
+        let mut padded_row = vec![0.0; WIDTH + 2 * radius];
+        let mut padded_rows = vec![0.0; WIDTH * (HEIGHT + 2 * radius)];
+        let targets = padded_rows.chunks_exact_mut(WIDTH).skip(radius);
+        for (source, target) in self.0.chunks_exact(WIDTH).zip(targets) {
+            padded_row[radius..radius + WIDTH].copy_from_slice(source);
             for (offset, &weight) in kernel.iter().enumerate() {
                 add_scaled(target, &padded_row[offset..], weight);
             }
         }
-        let mut values = vec![0.0; SIDE * SIDE];
-        for (row, target) in values.chunks_exact_mut(SIDE).enumerate() {
+        let mut values = vec![0.0; WIDTH * HEIGHT];
+        for (row, target) in values.chunks_exact_mut(WIDTH).enumerate() {
             for (offset, &weight) in kernel.iter().enumerate() {
-                add_scaled(target, &padded_rows[(row + offset) * SIDE..], weight);
+                add_scaled(target, &padded_rows[(row + offset) * WIDTH..], weight);
             }
         }
         Self(values)
@@ -79,6 +97,32 @@ impl Plane {
 fn add_scaled(target: &mut [f32], source: &[f32], weight: f32) {
     for (total, value) in target.iter_mut().zip(source) {
         *total += weight * value;
+    }
+}
+
+/// A Gaussian blur that reads only the pixels of a mask (normalized convolution).
+pub(super) struct MaskedBlur {
+    sigma: f32,
+    support: Plane,
+    coverage: Plane,
+}
+
+impl MaskedBlur {
+    pub fn new(mask: &Mask, sigma: f32) -> Self {
+        let support = mask.map(f32::from);
+        let coverage = support.blur(sigma).map(|weight| weight.max(1e-4));
+        Self {
+            sigma,
+            support,
+            coverage,
+        }
+    }
+
+    pub fn apply(&self, plane: &Plane) -> Plane {
+        let masked = plane.combine(&self.support, |value, weight| value * weight);
+        masked
+            .blur(self.sigma)
+            .combine(&self.coverage, |sum, weight| sum / weight)
     }
 }
 
@@ -96,6 +140,11 @@ impl Mask {
 
     pub fn count_pixels(&self) -> usize {
         self.0.iter().filter(|&&selected| selected).count()
+    }
+
+    /// Returns the share of `region` that this subset of it covers; 0 for an empty region.
+    pub fn get_coverage(&self, region: &Self) -> f32 {
+        self.count_pixels() as f32 / region.count_pixels().max(1) as f32
     }
 
     pub fn unite(&self, other: &Self) -> Self {

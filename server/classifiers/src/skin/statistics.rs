@@ -12,9 +12,9 @@ pub(super) fn compute_median(mut values: Vec<f32>) -> f32 {
     *values.select_nth_unstable_by(middle, f32::total_cmp).1
 }
 
-/// Returns the mean of the values that rank between the quantiles `from` and `to`.
-pub(super) fn compute_quantile_mean(mut values: Vec<f32>, from: f32, to: f32) -> f32 {
+/// Returns the mean of the values that rank between two quantiles.
+pub(super) fn compute_quantile_mean(mut values: Vec<f32>, quantiles: [f32; 2]) -> f32 {
     values.sort_unstable_by(f32::total_cmp);
-    let [start, end] = [from, to].map(|quantile| (quantile * values.len() as f32) as usize);
+    let [start, end] = quantiles.map(|quantile| (quantile * values.len() as f32) as usize);
     compute_mean(&values[start..end])
 }
