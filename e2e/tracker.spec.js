@@ -188,7 +188,7 @@ test('500 scans open with few rows mounted and no landmark file read', async ({
 }) => {
   const { page } = phone;
   await addHistory(phone, 'face', toScores(Array(500).fill(80)));
-  await phone.launch('/profile');
+  await phone.launch('/');
   await page.evaluate(() => {
     const { files } = globalThis.lumelaServices.adapters;
     const { readText } = files;

@@ -65,7 +65,7 @@ export function NoteCard({ note, chart, onPress }) {
     >
       <View style={styles.dateRow}>
         <AppText variant='eyebrow'>{formatDay(note.date, 'long')}</AppText>
-        <Icon name='pencil-outline' size={16} color={colors.chevron} />
+        <Icon name='create-outline' size={16} color={colors.chevron} />
       </View>
       <AppText variant='bodyStrong'>{note.text}</AppText>
       <NoteOutcome note={note} chart={chart} />

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import * as graphics from '@shopify/react-native-skia';
+
 import { createFakeApi } from '../../dev/fakeApi/createFakeApi';
 import { createAccountAdapters } from './createAccountAdapters';
 import { createMemoryFiles, createMemoryKeyValueStore } from './memoryStorage';
@@ -35,6 +37,7 @@ export function createTestAdapters(overrides) {
     fakeApi,
     fetch: fakeApi.fetch,
     files: createMemoryFiles(),
+    graphics,
     keyValueStore: createMemoryKeyValueStore(),
     layoutDirection: { isRtl: () => false, apply: async () => {} },
     network: createTestNetwork(),
