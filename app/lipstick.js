@@ -1,0 +1,1 @@
+export { LipstickScreen as default } from '../components/lipstick/LipstickScreen';

@@ -1,0 +1,59 @@
+import { useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { useServices } from '../stores/servicesContext';
+
+const LOADING = { status: 'loading' };
+
+function subscribeToAppState(onChange) {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+const isInForeground = () => AppState.currentState !== 'background';
+
+/**
+ * Access to the front camera. `status` is `loading`, `ready`, `denied`,
+ * `unavailable` or `failed`.
+ */
+export function useLipCamera() {
+  const { lipCamera } = useServices().adapters;
+  const isFocused = useIsFocused();
+  const isForeground = useSyncExternalStore(subscribeToAppState, isInForeground);
+  const [camera, setCamera] = useState(LOADING);
+
+  const reportError = useCallback(error => {
+    console.warn('The lipstick camera failed', error);
+    setCamera({ status: 'failed' });
+  }, []);
+
+  const prepareCamera = useCallback(
+    options => lipCamera.prepare(options).then(setCamera, reportError),
+    [lipCamera, reportError]
+  );
+
+  useEffect(() => {
+    prepareCamera({ canPrompt: true });
+  }, [prepareCamera]);
+
+  // The user may come back from Settings with the permission granted. Android's
+  // own prompt also leaves the foreground, so this check never prompts.
+  useEffect(() => {
+    if (camera.status !== 'denied') return undefined;
+    return subscribeToAppState(appState => {
+      if (appState === 'active') prepareCamera({ canPrompt: false });
+    });
+  }, [camera.status, prepareCamera]);
+
+  return {
+    ...camera,
+    isActive: isFocused && isForeground,
+    reportError,
+    openSettings: lipCamera.openSettings,
+    retry() {
+      setCamera(LOADING);
+      prepareCamera({ canPrompt: true });
+    },
+  };
+}
