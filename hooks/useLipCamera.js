@@ -20,7 +20,10 @@ const isInForeground = () => AppState.currentState !== 'background';
 export function useLipCamera() {
   const { lipCamera } = useServices().adapters;
   const isFocused = useIsFocused();
-  const isForeground = useSyncExternalStore(subscribeToAppState, isInForeground);
+  const isForeground = useSyncExternalStore(
+    subscribeToAppState,
+    isInForeground
+  );
   const [camera, setCamera] = useState(LOADING);
 
   const reportError = useCallback(error => {

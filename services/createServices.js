@@ -7,6 +7,7 @@ import { createCaptureService } from './captures';
 import { createConnectivityService } from './connectivity';
 import { createDataExport } from './export/dataExport';
 import { createFaceAnalyzer } from './faceAnalyzer';
+import { createLipstickService } from './lipstick';
 import { createNoteService } from './notes';
 import { createCaptureFiles } from './records/captureFiles';
 import { createRecordRepository } from './records/recordRepository';
@@ -36,6 +37,7 @@ export function createServices(adapters) {
   services.connectivity = createConnectivityService(getDependencies());
   services.api = createApiClient(getDependencies());
   services.faceAnalyzer = createFaceAnalyzer(getDependencies());
+  services.lipstick = createLipstickService(getDependencies());
   services.captureFiles = createCaptureFiles(getDependencies());
   services.records = createRecordRepository(getDependencies());
   services.captures = createCaptureService(getDependencies());

@@ -46,7 +46,13 @@ export function createLipstickService({
   function drawScene(canvas, { image, lips, look }) {
     const { FilterMode, MipmapMode } = graphics;
     if (image) {
-      canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
+      canvas.drawImageOptions(
+        image,
+        0,
+        0,
+        FilterMode.Linear,
+        MipmapMode.Linear
+      );
     }
     if (look) {
       renderer ??= createLipRenderer(graphics);

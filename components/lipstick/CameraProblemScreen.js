@@ -19,7 +19,9 @@ export function CameraProblemScreen({ camera, isOpeningPhoto, onChoosePhoto }) {
     failed: { label: t('common.retry'), onPress: camera.retry },
   };
   return (
-    <Screen header={<ScreenHeader hasCloseButton title={t('lipstick.title')} />}>
+    <Screen
+      header={<ScreenHeader hasCloseButton title={t('lipstick.title')} />}
+    >
       <EmptyState
         icon='videocam-off-outline'
         title={t(`lipstick.cameraProblems.${camera.status}.title`)}

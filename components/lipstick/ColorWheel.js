@@ -14,8 +14,7 @@ const ICON_COLORS = [
   ...['#4A9CC4', '#6F66C4', '#A24FAE', '#C53C74'],
 ];
 const ICON_RING = { radius: 17, width: 10 };
-const SLIDER_THICKNESS = 28;
-const SLIDER_HIT_SLOP = (sizes.touchTarget - SLIDER_THICKNESS) / 2;
+const WHEEL_THUMB_SIZE = 26;
 
 /** A ring of hues around a plus sign. */
 export function ColorWheelIcon() {
@@ -63,13 +62,14 @@ export function ColorWheel({ size, hexColor, onPreview, onChange }) {
         boundedThumb
         value={initialColor}
         thumbShape='ring'
-        thumbSize={SLIDER_THICKNESS}
-        sliderThickness={SLIDER_THICKNESS}
+        thumbSize={sizes.touchTarget}
+        sliderThickness={sizes.touchTarget}
         onChangeJS={({ hex }) => onPreview(hex)}
         onCompleteJS={({ hex }) => onChange(hex)}
         style={styles.picker}
       >
         <Panel3
+ thumbSize={WHEEL_THUMB_SIZE}
           accessibilityLabel={t('lipstick.colorWheel')}
           style={{ width: size, height: size }}
         />
@@ -78,7 +78,6 @@ export function ColorWheel({ size, hexColor, onPreview, onChange }) {
           <BrightnessSlider
             adaptSpectrum
             accessibilityLabel={t('lipstick.brightness')}
-            hitSlop={SLIDER_HIT_SLOP}
             style={styles.slider}
           />
           <AppText variant='caption'>{hexColor.toUpperCase()}</AppText>

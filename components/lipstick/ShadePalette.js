@@ -58,7 +58,7 @@ function SwatchRow({ selectedIndex, children }) {
       <ScrollView
         horizontal
         ref={scrollViewRef}
- onContentSizeChange={scrollToSelection}
+        onContentSizeChange={scrollToSelection}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.row}
       >

@@ -6,6 +6,7 @@ import { createAccountAdapters } from './createAccountAdapters';
 import { createFaceAdapters } from './createFaceAdapters';
 import { files } from './files';
 import { layoutDirection } from './layoutDirection';
+import { lipCamera } from './lipCamera';
 import { network } from './network';
 import { photoPicker } from './photoPicker';
 import { sharing } from './sharing';
@@ -27,6 +28,7 @@ export function createBrowserAdapters({ apiUrl, inboxUrl }) {
     files,
     keyValueStore: AsyncStorage,
     layoutDirection,
+    lipCamera,
     network,
     photoPicker,
     secureStore: AsyncStorage,

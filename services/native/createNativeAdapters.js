@@ -6,6 +6,7 @@ import { createAccountAdapters } from './createAccountAdapters';
 import { createFaceAdapters } from './createFaceAdapters';
 import { files } from './files';
 import { layoutDirection } from './layoutDirection';
+import { lipCamera } from './lipCamera';
 import { createNetwork } from './network';
 import { photoPicker } from './photoPicker';
 import { secureStore } from './secureStore';
@@ -31,6 +32,7 @@ export function createNativeAdapters({ apiUrl }) {
     files,
     keyValueStore: AsyncStorage,
     layoutDirection,
+    lipCamera,
     network: createNetwork(),
     photoPicker,
     secureStore,

@@ -124,9 +124,7 @@ export function findEdgeOffsets(readColor, classify, curve, normals) {
       const score =
         0.4 * scores[index][step] +
         0.3 * (scores[index - 1][step] + scores[index + 1][step]);
-      const weight = Math.exp(
-        score - 0.5 * (offset / PRIOR_DEVIATION) ** 2
-      );
+      const weight = Math.exp(score - 0.5 * (offset / PRIOR_DEVIATION) ** 2);
       weightSum += weight;
       offsetSum += weight * offset;
     }

@@ -110,7 +110,9 @@ function refineContours(fitter, contours, readColor, colors, timestampMs) {
       : createMouthClassifier(fitter.tone, colors[lip]);
     const offsets = findEdgeOffsets(readColor, classify, curve, normals[index]);
     edgeOffsets.set(
-      offsets.map(offset => isOuter ? offset + OUTER_MARGIN : openness * offset),
+      offsets.map(offset =>
+        isOuter ? offset + OUTER_MARGIN : openness * offset
+      ),
       index * POINTS_PER_CURVE
     );
   });
