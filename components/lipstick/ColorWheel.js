@@ -69,7 +69,7 @@ export function ColorWheel({ size, hexColor, onPreview, onChange }) {
         style={styles.picker}
       >
         <Panel3
- thumbSize={WHEEL_THUMB_SIZE}
+          thumbSize={WHEEL_THUMB_SIZE}
           accessibilityLabel={t('lipstick.colorWheel')}
           style={{ width: size, height: size }}
         />

@@ -1,19 +1,21 @@
+import { SkiaPictureView } from '@shopify/react-native-skia';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useStore } from 'zustand';
 
+import { useLipPicture } from '../../hooks/useLipPicture';
 import { useServices } from '../../stores/servicesContext';
 import { colors, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { LipCanvas } from './LipCanvas';
 
 /** The only component that renders for every camera frame. */
 function LiveOverlay({ lipsStore, look, size }) {
   const lips = useStore(lipsStore, state => state.lips);
-  return <LipCanvas lips={lips} look={look} {...size} />;
+  const picture = useLipPicture({ lips, look }, size);
+  return <SkiaPictureView picture={picture} style={size} />;
 }
 
 function CameraHint({ message, children }) {

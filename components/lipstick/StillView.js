@@ -1,8 +1,9 @@
+import { SkiaPictureView } from '@shopify/react-native-skia';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLipPicture } from '../../hooks/useLipPicture';
 import { getContainedSize } from '../../utils/lipstick/frameGeometry';
-import { LipCanvas } from './LipCanvas';
 
 /**
  * The whole photo with the look, as Share and Save export it.
@@ -15,9 +16,10 @@ import { LipCanvas } from './LipCanvas';
 export function StillView({ still, look, bounds }) {
   const { t } = useTranslation();
   const size = getContainedSize(still.lips.frame, bounds);
+  const picture = useLipPicture({ ...still, look }, size);
   return (
     <View accessible role='img' aria-label={t('lipstick.photoLabel')}>
-      <LipCanvas {...still} {...size} look={look} />
+      <SkiaPictureView picture={picture} style={size} />
     </View>
   );
 }

@@ -15,7 +15,8 @@ export const TONE_LENGTH = Object.keys(TONE).length;
 
 /** Added to each channel, so that ratios stay stable in shadows. */
 const CHANNEL_FLOOR = 8;
-const RED_LIP_REDNESS = 0.19;
+/** From either of these values on, redness tells lips from teeth reliably. */
+const RELIABLE_LIPS = { redness: 0.19, luma: 0.52 };
 const CROSS_FRACTIONS = [0.25, 0.375, 0.5, 0.625, 0.75];
 
 /**
@@ -97,8 +98,8 @@ export function measureLipTone(upperColors, lowerColors) {
 }
 
 /**
- * Teeth are brighter and less red than lips. The redder the lips, the more the
- * test relies on redness; on brown lips it relies on brightness.
+ * Teeth are brighter and less red than lips. On red or pale lips the test
+ * relies on redness; on brown lips it relies on brightness.
  *
  * @returns {{redness: number, luma: number, offset: number}} The terms of a
  *   linear score that is at most 0 for lips and at least 1 for teeth.
@@ -106,11 +107,17 @@ export function measureLipTone(upperColors, lowerColors) {
 export function getToothWeights(tone) {
   'worklet';
   const lipRedness = Math.max(tone[TONE.redness], 0.05);
-  const rednessGain = 3.6 * Math.min(1, lipRedness / RED_LIP_REDNESS) ** 2;
-  const lumaGain = 2.2;
+  const lipLuma = Math.max(tone[TONE.lowerLuma], 0.02);
+  const reliability = Math.max(
+    lipRedness / RELIABLE_LIPS.redness,
+    lipLuma / RELIABLE_LIPS.luma
+  );
+  const rednessShare = Math.min(1, reliability) ** 2;
+  const rednessGain = 4 * rednessShare;
+  const lumaGain = 2.7 - 1.5 * rednessShare;
   return {
     redness: -rednessGain / lipRedness,
-    luma: lumaGain / Math.max(tone[TONE.lowerLuma], 0.02),
-    offset: rednessGain - lumaGain - 0.9,
+    luma: lumaGain / lipLuma,
+    offset: rednessGain - lumaGain - 0.75,
   };
 }

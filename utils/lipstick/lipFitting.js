@@ -41,9 +41,9 @@ import {
  */
 
 /** Speeds are in mouth widths a second. */
-const POSITION_FILTER = { minCutoff: 1, beta: 14, derivativeCutoff: 2 };
+const POSITION_FILTER = { minCutoff: 0.6, beta: 14, derivativeCutoff: 1.5 };
 /** Speeds are in mouth units a second. */
-const EDGE_FILTER = { minCutoff: 1, beta: 0.1, derivativeCutoff: 1 };
+const EDGE_FILTER = { minCutoff: 0.6, beta: 0.1, derivativeCutoff: 1 };
 const TONE_FILTER = { minCutoff: 1, beta: 10, derivativeCutoff: 1 };
 /** Margin of the patch around the lip landmarks, in mouth widths. */
 const PATCH_MARGIN = 0.12;

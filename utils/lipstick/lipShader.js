@@ -13,9 +13,9 @@ import { MIDDLE_INDEX, MOUTH_SIZE } from './lipContours';
  */
 // prettier-ignore
 const FINISHES = {
-  matte: { contrast: 0.9, lightGain: 0.5, depth: 0.95, haze: 0.03, shine: 0, shineStart: 0, shineEnd: 1 },
-  satin: { contrast: 1, lightGain: 0.75, depth: 1, haze: 0, shine: 0.25, shineStart: -0.8, shineEnd: 2.8 },
-  gloss: { contrast: 1.3, lightGain: 0.6, depth: 0.98, haze: 0, shine: 0.78, shineStart: 0.2, shineEnd: 2.5 },
+  matte: { contrast: 0.9, lightGain: 0.45, depth: 0.95, haze: 0.03, shine: 0, shineStart: 0, shineEnd: 1 },
+  satin: { contrast: 1, lightGain: 0.75, depth: 1, haze: 0, shine: 0.3, shineStart: -1, shineEnd: 2.5 },
+  gloss: { contrast: 1.3, lightGain: 0.6, depth: 0.98, haze: 0, shine: 0.78, shineStart: 0, shineEnd: 2.3 },
 };
 
 /** Lips of this luma show the pigment at its nominal brightness. */
