@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { AppShell } from '../components/AppShell';
+import { AccountHost } from '../components/auth/AccountHost';
 import { OnboardingGuard } from '../components/onboarding/OnboardingGuard';
 import { useAppStartup } from '../hooks/useAppStartup';
 import { colors } from '../utils/theme';
@@ -34,6 +35,7 @@ export default function RootLayout() {
         <Stack.Screen name='(tabs)' options={{ animation: 'fade' }} />
         <Stack.Screen name='onboarding' options={{ animation: 'none' }} />
       </Stack>
+      <AccountHost />
     </AppShell>
   );
 }

@@ -39,6 +39,8 @@ export function createAuthService({
   const store = createStore(() => ({
     /** The address whose code Sign-in asks for. */
     pendingEmail: null,
+    /** The address that the form starts with after a step back. */
+    previousEmail: '',
     /** The route that the latest attempt started from. */
     returnTo: null,
     /** True from a sign-in until the user answers about their guest history. */
@@ -73,7 +75,7 @@ export function createAuthService({
       store.setState({ shouldOfferGuestUpload: true });
       await session.begin(newSession);
       attempt = null;
-      store.setState({ pendingEmail: null });
+      store.setState({ pendingEmail: null, previousEmail: '' });
       await secureStore.removeItem(ATTEMPT_KEY);
     });
 
@@ -111,7 +113,11 @@ export function createAuthService({
     },
 
     /** Returns to the address form. The link that was sent stays valid. */
-    clearPendingEmail: () => store.setState({ pendingEmail: null }),
+    clearPendingEmail: () =>
+      store.setState({
+        pendingEmail: null,
+        previousEmail: attempt?.email ?? '',
+      }),
 
     /** @param {string} code Six ASCII digits. */
     signInWithCode: code =>

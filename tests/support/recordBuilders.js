@@ -67,6 +67,19 @@ export function buildSkinScan({ skin, ...overrides } = {}) {
   };
 }
 
+/** Returns a guest's saved, complete mood without a photo. */
+export function buildMood(overrides) {
+  return {
+    ...buildScanFields(),
+    kind: 'mood',
+    date: '2027-01-05',
+    photo: null,
+    faceBox: null,
+    mood: { label: 'calm', confidence: 0.8 },
+    ...overrides,
+  };
+}
+
 /** Returns 468 points on a grid inside the face box of the built scans. */
 export function buildLandmarks() {
   return Array.from({ length: 468 }, (_, index) => [

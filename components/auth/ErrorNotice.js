@@ -1,0 +1,8 @@
+import { useAccountErrorMessage } from '../../hooks/useAccountErrorMessage';
+import { Notice } from '../Notice';
+
+/** @param {{ error: Error | null }} props renders nothing without an error */
+export function ErrorNotice({ error }) {
+  const getErrorMessage = useAccountErrorMessage();
+  return error && <Notice tone='error' message={getErrorMessage(error)} />;
+}

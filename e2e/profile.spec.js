@@ -1,0 +1,253 @@
+import { readFile } from 'node:fs/promises';
+
+import { strFromU8, unzipSync } from 'fflate';
+import sharp from 'sharp';
+
+import {
+  addFaceScan,
+  confirmRow,
+  getSession,
+  listServerScanIds,
+  MAYA,
+  pressButton,
+  shareAccount,
+  signInByEmail,
+  syncPhone,
+} from './support/account';
+import { expect, test } from './support/fixtures';
+import { addNote } from './support/history';
+import { createServerScans } from './support/serverScans';
+
+const getStatus = (stack, { token }) =>
+  stack.request('GET', '/me', { token }).then(
+    () => 200,
+    error => error.status
+  );
+
+async function deleteAccount(phone) {
+  await phone.launch('/profile');
+  await confirmRow(
+    phone,
+    'profile.deleteAccount.label',
+    'profile.deleteAccount.confirm'
+  );
+}
+
+function listStoredFiles({ page }) {
+  return page.evaluate(() => globalThis.lumelaServices.captureFiles.listIds());
+}
+
+async function downloadExport(phone, startKey) {
+  await pressButton(phone, startKey);
+  const downloadPromise = phone.page.waitForEvent('download');
+  await pressButton(phone, 'export.share');
+  return unzipSync(await readFile(await (await downloadPromise).path()));
+}
+
+test('acceptance 12: after deleting the account, the same address gets an empty app', async ({
+  phone,
+  stack,
+}) => {
+  const { page } = phone;
+  await phone.launch('/sign-in');
+  await signInByEmail(phone, stack, MAYA);
+  await expect(page.getByText('Hello, Maya')).toBeVisible();
+  await addFaceScan(phone);
+  await addNote(phone, 'Started a new moisturiser', 1);
+  await syncPhone(phone);
+
+  await deleteAccount(phone);
+  await expect(page.getByText('Your account is deleted')).toBeVisible();
+  await phone.launch('/sign-in');
+  await signInByEmail(phone, stack, MAYA);
+
+  await expect(page.getByText('Take your first scan')).toBeVisible();
+  await syncPhone(phone);
+  expect(await phone.listRecords()).toEqual([]);
+  expect(await listStoredFiles(phone)).toEqual([]);
+  const { token } = await getSession(phone);
+  expect(await stack.request('GET', '/me/export', { token })).toMatchObject({
+    scans: [],
+    notes: [],
+    mediaKeys: [],
+  });
+});
+
+test('scenario 8: a lost deletion reply still erases the phone, and the other phone offers both choices', async ({
+  createPhone,
+  phone,
+  stack,
+}) => {
+  const otherPhone = await createPhone();
+  const { session } = await shareAccount(phone, otherPhone);
+  await phone.page.route(`${stack.apiUrl}/me`, async route => {
+    if (route.request().method() !== 'DELETE') return route.continue();
+    await route.fetch();
+    return route.abort();
+  });
+
+  await deleteAccount(phone);
+  await expect.poll(() => getStatus(stack, session)).toBe(401);
+  await phone.launch('/profile');
+  await expect(phone.page.getByText('is being deleted')).toBeVisible();
+  await phone.page.unrouteAll({ behavior: 'wait' });
+
+  await expect(phone.page.getByText('Your account is deleted')).toBeVisible();
+  expect(await phone.listRecords()).toEqual([]);
+  expect(await listStoredFiles(phone)).toEqual([]);
+
+  const dialog = otherPhone.page.getByRole('dialog');
+  await otherPhone.launch('/');
+  await expect(dialog).toContainText('This account was deleted');
+  await otherPhone.launch('/');
+  await expect(dialog.getByRole('button')).toHaveText([
+    'Keep as guest scans',
+    'Erase from this phone',
+  ]);
+  await pressButton(otherPhone, 'auth.deleted.erase');
+  await expect.poll(() => otherPhone.listRecords()).toEqual([]);
+});
+
+test('a stale phone uploads nothing into a new account with the same address', async ({
+  createPhone,
+  phone,
+  stack,
+}) => {
+  const stalePhone = await createPhone();
+  await shareAccount(stalePhone, phone);
+  await stalePhone.page.route('**/media', route => route.abort());
+  await addFaceScan(stalePhone);
+  await stalePhone.context.setOffline(true);
+  await stalePhone.page.unroute('**/media');
+  await deleteAccount(phone);
+  await expect(phone.page.getByText('Your account is deleted')).toBeVisible();
+  const newSession = await phone.signIn(MAYA);
+
+  await stalePhone.context.setOffline(false);
+  await pressButton(stalePhone, 'auth.deleted.keep');
+  await expect(stalePhone.page.getByRole('dialog')).toBeHidden();
+  await stalePhone.signIn(MAYA);
+  await syncPhone(stalePhone);
+
+  expect(await listServerScanIds(stack, newSession)).toEqual([]);
+  await stalePhone.launch('/tracker');
+  await expect(stalePhone.page.getByText('On this phone only')).toHaveCount(2);
+});
+
+test('an offline sign-out warns about waiting scans, and revokes the token later', async ({
+  phone,
+  stack,
+}) => {
+  const session = await phone.signIn(MAYA);
+  await phone.launch('/profile');
+  await phone.page.route('**/media', route => route.abort());
+  await addFaceScan(phone);
+  await phone.context.setOffline(true);
+
+  await pressButton(phone, 'profile.signOut.label');
+  const dialog = phone.page.getByRole('dialog');
+  await expect(dialog).toContainText('1 change hasn’t reached your account');
+  await pressButton(phone, 'profile.signOut.label', dialog);
+  await expect(phone.page.getByText('0 of 500 scans saved')).toBeVisible();
+  expect(await getStatus(stack, session)).toBe(200);
+  await phone.context.setOffline(false);
+
+  await expect.poll(() => getStatus(stack, session)).toBe(401);
+});
+
+test('a changed display name reaches the other phone', async ({
+  createPhone,
+  phone,
+}) => {
+  const otherPhone = await createPhone();
+  await phone.signIn(MAYA);
+  await otherPhone.signIn(MAYA);
+  await phone.launch('/profile');
+
+  await pressButton(phone, 'profile.displayName');
+  await phone.page.getByRole('textbox').fill('<b>Mia</b>');
+  await pressButton(phone, 'common.save');
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
+
+  await otherPhone.launch('/');
+  await expect(otherPhone.page.getByText('Hello, <b>Mia</b>')).toBeVisible();
+});
+
+test('the Hide beauty scores switch is kept across a restart', async ({
+  phone,
+}) => {
+  const scoreSwitch = phone.page.getByRole('switch', { name: /Hide beauty/ });
+  await phone.launch('/profile');
+
+  await scoreSwitch.click();
+  await expect(scoreSwitch).toBeChecked();
+  await phone.launch('/profile');
+
+  await expect(scoreSwitch).toBeChecked();
+});
+
+test('a guest is told about an unreadable record and can remove it', async ({
+  phone,
+}) => {
+  const notice = phone.page.getByText('1 saved item can’t be read');
+  await phone.launch('/');
+  await phone.page.evaluate(() => localStorage.setItem('record:1', '{"id":'));
+  await phone.launch('/profile');
+  await expect(notice).toBeVisible();
+
+  await confirmRow(
+    phone,
+    'profile.unreadable.remove',
+    'profile.unreadable.remove'
+  );
+
+  await expect(notice).toBeHidden();
+});
+
+test('the export holds the phone’s and the server’s data', async ({
+  phone,
+  stack,
+}) => {
+  const session = await phone.signIn(MAYA);
+  const scan = await addFaceScan(phone);
+  await addNote(phone, '=新しい化粧水', 1);
+  await phone.launch('/profile');
+  await syncPhone(phone);
+  const [remoteId] = await createServerScans(stack, session, 1);
+
+  await pressButton(phone, 'export.title');
+  const files = await downloadExport(phone, 'export.start');
+
+  for (const id of [scan.id, remoteId]) {
+    const photo = await sharp(files[`captures/${id}/photo.jpg`]).metadata();
+    expect(photo.format).toBe('jpeg');
+    expect(strFromU8(files['scans.csv'])).toContain(id);
+  }
+  expect(strFromU8(files['notes.csv'])).toContain(`"'=新しい化粧水"`);
+  expect(JSON.parse(strFromU8(files['server.json'])).user.email).toBe(
+    MAYA.email
+  );
+});
+
+test('a guest exports offline', async ({ phone }) => {
+  const scan = await addFaceScan(phone);
+  await phone.launch('/export-data');
+  await phone.context.setOffline(true);
+
+  const files = await downloadExport(phone, 'export.start');
+
+  expect(Object.keys(files)).toContain(`captures/${scan.id}/photo.jpg`);
+});
+
+test('an offline export says that it covers this phone only', async ({
+  phone,
+}) => {
+  await phone.signIn(MAYA);
+  await phone.launch('/export-data');
+  await phone.context.setOffline(true);
+
+  const files = await downloadExport(phone, 'export.startPhoneOnly');
+
+  await expect(phone.page.getByText('covers this phone only')).toBeVisible();
+  expect(Object.keys(files)).not.toContain('server.json');
+});
