@@ -12,7 +12,19 @@ use serde::Deserialize;
 
 use crate::domain::Language;
 
-const CATALOG_SOURCES: [(Language, &str); 1] = [(Language::En, include_str!("../locales/en.json"))];
+const CATALOG_SOURCES: [(Language, &str); 11] = [
+    (Language::En, include_str!("../locales/en.json")),
+    (Language::Ar, include_str!("../locales/ar.json")),
+    (Language::De, include_str!("../locales/de.json")),
+    (Language::Es, include_str!("../locales/es.json")),
+    (Language::Fr, include_str!("../locales/fr.json")),
+    (Language::Hi, include_str!("../locales/hi.json")),
+    (Language::It, include_str!("../locales/it.json")),
+    (Language::Ja, include_str!("../locales/ja.json")),
+    (Language::Pt, include_str!("../locales/pt.json")),
+    (Language::Ru, include_str!("../locales/ru.json")),
+    (Language::Zh, include_str!("../locales/zh.json")),
+];
 
 static CATALOGS: LazyLock<HashMap<Language, Catalog>> = LazyLock::new(|| {
     CATALOG_SOURCES
@@ -72,7 +84,7 @@ pub struct PageText {
 }
 
 pub fn get_catalog(language: Language) -> &'static Catalog {
-    CATALOGS.get(&language).unwrap_or(&CATALOGS[&Language::En])
+    &CATALOGS[&language]
 }
 
 /// The supported language that the `Accept-Language` header ranks highest, or English.

@@ -2,7 +2,7 @@
 
 use actix_cors::Cors;
 use actix_web::http::header;
-use actix_web::middleware::{DefaultHeaders, from_fn};
+use actix_web::middleware::{DefaultHeaders, ErrorHandlers, from_fn};
 use actix_web::{App, HttpResponse, HttpServer, web};
 use anyhow::Context;
 use tracing_actix_web::TracingLogger;
@@ -11,7 +11,7 @@ use utoipa_actix_web::AppExt;
 use crate::config::Config;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::http::body_timeout::limit_body_duration;
-use crate::http::extractor_config::configure_extractors;
+use crate::http::extractor_config::{configure_extractors, wrap_extractor_error};
 use crate::http::rate_limit::limit_request_rate;
 use crate::routes::register_routes;
 use crate::state::AppState;
@@ -34,6 +34,7 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
             .into_app()
             .default_service(web::to(reject_unknown_route))
             // The last middleware is the outermost.
+            .wrap(ErrorHandlers::new().default_handler_client(wrap_extractor_error))
             .wrap(from_fn(limit_body_duration))
             .wrap(from_fn(limit_request_rate))
             .wrap(build_default_headers())

@@ -30,8 +30,7 @@ impl FromStr for EmailAddress {
 
     fn from_str(text: &str) -> Result<Self, Self::Err> {
         let normalized = text.trim().to_lowercase();
-        // A quoted local part would give one mailbox several spellings, and an address literal
-        // would let a client choose the host that the relay connects to.
+        // Quoted local parts and address literals would give one mailbox several spellings.
         let has_forbidden_character = normalized.chars().any(|character| {
             character.is_control() || character.is_whitespace() || "\"[:".contains(character)
         });

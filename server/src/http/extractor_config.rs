@@ -5,12 +5,14 @@ use std::io;
 
 use actix_multipart::MultipartError;
 use actix_multipart::form::MultipartFormConfig;
+use actix_web::dev::ServiceResponse;
 use actix_web::error::{JsonPayloadError, PayloadError, UrlencodedError};
+use actix_web::middleware::ErrorHandlerResponse;
 use actix_web::{Error, web};
 
 use crate::error::{ApiError, ErrorCode};
 
-const MAX_JSON_BYTES: usize = 1024 * 1024;
+const MAX_JSON_BYTES: usize = 2 * 1024 * 1024;
 const MAX_FORM_BYTES: usize = 4 * 1024;
 const MAX_UPLOAD_BYTES: usize = 5 * 1024 * 1024;
 /// Serde quotes the offending value, which can be as long as the body.
@@ -42,12 +44,21 @@ pub fn configure_extractors(config: &mut web::ServiceConfig) {
             MultipartError::Payload(error) => convert_payload_error(error, MAX_UPLOAD_BYTES),
             error => convert_parse_error(error),
         });
-    config
-        .app_data(json)
-        .app_data(form)
-        .app_data(multipart)
-        .app_data(web::PathConfig::default().error_handler(|error, _| convert_parse_error(error)))
-        .app_data(web::QueryConfig::default().error_handler(|error, _| convert_parse_error(error)));
+    config.app_data(json).app_data(form).app_data(multipart);
+}
+
+/// Converts the remaining refusals of Actix's own extractors, which are plain text, to the envelope.
+pub fn wrap_extractor_error<B>(
+    response: ServiceResponse<B>,
+) -> Result<ErrorHandlerResponse<B>, Error> {
+    let response = match response.response().error() {
+        Some(error) if error.as_error::<ApiError>().is_none() => {
+            let error = convert_parse_error(error);
+            response.error_response(error).map_into_right_body()
+        }
+        _ => response.map_into_left_body(),
+    };
+    Ok(ErrorHandlerResponse::Response(response))
 }
 
 fn convert_payload_error(error: PayloadError, max_bytes: usize) -> Error {

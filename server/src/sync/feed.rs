@@ -34,9 +34,17 @@ pub struct ChangePage<T> {
 struct Change<T> {
     /// The record's ID, or the date of a mood.
     id: String,
-    /// Null when the record was deleted.
-    #[schema(required)]
-    record: Option<T>,
+    #[schema(inline)]
+    record: ChangedRecord<T>,
+}
+
+/// Null when the record was deleted.
+// utoipa omits the null from the schema of a generic `Option<T>`.
+#[derive(Serialize, ToSchema)]
+#[serde(untagged)]
+enum ChangedRecord<T> {
+    Saved(T),
+    Deleted,
 }
 
 impl ChangePage<StoredRecord> {
@@ -50,7 +58,10 @@ impl ChangePage<StoredRecord> {
                 .into_iter()
                 .map(|row| Change {
                     id: row.id,
-                    record: row.record.map(StoredRecord),
+                    record: row
+                        .record
+                        .map(StoredRecord)
+                        .map_or(ChangedRecord::Deleted, ChangedRecord::Saved),
                 })
                 .collect(),
             has_more,

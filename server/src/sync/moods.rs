@@ -70,7 +70,7 @@ pub async fn list_mood_changes(
 }
 
 /// Save the mood of a date.
-#[utoipa::path(tag = "sync", security(("session" = [])), responses(
+#[utoipa::path(tag = "sync", security(("session" = [])), params(("date" = CalendarDate, Path)), responses(
     (status = 204, description = "Saved, or ignored because it is not the latest capture of its date"),
 ))]
 #[put("/moods/{date}")]

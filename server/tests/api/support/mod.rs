@@ -49,6 +49,15 @@ pub struct PendingSignIn {
 }
 
 impl PendingSignIn {
+    pub fn build_wrong_code_body(&self) -> Value {
+        let code = if self.mail.get_code() == "000000" {
+            "000001"
+        } else {
+            "000000"
+        };
+        fixtures::replace_field(&self.build_code_body(), "/code", json!(code))
+    }
+
     pub fn build_link_body(&self) -> Value {
         json!({ "codeVerifier": self.verifier, "token": self.mail.get_token() })
     }

@@ -3,6 +3,8 @@ use std::io::{BufRead, BufReader};
 use std::process::{Child, Command, Stdio};
 use std::thread::{self, JoinHandle};
 
+use tokio::io::AsyncWriteExt;
+use tokio::net::TcpStream;
 use tokio::sync::oneshot;
 
 /// A running server. Dropping the value kills it.
@@ -50,6 +52,25 @@ impl ServerProcess {
             .await
             .expect("the server exited during startup");
         process
+    }
+
+    /// Sends the head of a POST and leaves the body to the caller. `extra_headers` end in CRLF.
+    pub async fn begin_post(
+        &self,
+        path: &str,
+        content_type: &str,
+        length: usize,
+        extra_headers: &str,
+    ) -> TcpStream {
+        let mut stream = TcpStream::connect(self.url.trim_start_matches("http://"))
+            .await
+            .unwrap();
+        let head = format!(
+            "POST {path} HTTP/1.1\r\nhost: localhost\r\nconnection: close\r\n\
+            content-type: {content_type}\r\ncontent-length: {length}\r\n{extra_headers}\r\n"
+        );
+        stream.write_all(head.as_bytes()).await.unwrap();
+        stream
     }
 
     /// Kills the server and returns its log.

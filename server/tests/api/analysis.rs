@@ -1,0 +1,93 @@
+use base64::prelude::{BASE64_STANDARD, Engine};
+use lumela_classifiers::{ANALYSIS_VERSION, estimate_attractiveness};
+use serde_json::{Value, json};
+
+use crate::support::TestApp;
+use crate::support::fixtures::{build_landmarks, encode_jpeg, replace_field};
+
+fn build_embedding() -> Vec<f32> {
+    (0..128u8)
+        .map(|index| f32::from(index).sin() / 8.0)
+        .collect()
+}
+
+fn build_photo_request(kind: &str, jpeg: &[u8]) -> Value {
+    json!({ "kind": kind, "image": BASE64_STANDARD.encode(jpeg), "landmarks": build_landmarks() })
+}
+
+#[tokio::test]
+async fn estimates_attractiveness_for_a_guest() {
+    let app = TestApp::start().await;
+    let expected = estimate_attractiveness(&build_embedding().try_into().unwrap());
+
+    let reply = app
+        .guest
+        .post(
+            "/ai/analyze",
+            &json!({ "kind": "attractiveness", "embedding": build_embedding() }),
+        )
+        .await;
+
+    assert_eq!(
+        reply.json(),
+        json!({ "analysisVersion": ANALYSIS_VERSION, "attractiveness": expected })
+    );
+}
+
+#[tokio::test]
+async fn refuses_malformed_requests() {
+    let app = TestApp::start().await;
+    let attractiveness = json!({ "kind": "attractiveness", "embedding": build_embedding() });
+    let skin = build_photo_request("skin", &encode_jpeg(64, 64));
+
+    for (body, pointer, value) in [
+        (&attractiveness, "/kind", json!("age")),
+        (&attractiveness, "/embedding", json!(vec![0.1; 127])),
+        (&attractiveness, "/embedding", json!(vec![0.1; 129])),
+        (&attractiveness, "/embedding/0", json!(1e300)),
+        (&attractiveness, "/embedding/0", Value::Null),
+        (&skin, "/image", json!("not base64")),
+        (&skin, "/landmarks", json!([])),
+        (&skin, "/landmarks/0", json!([0.5, 0.5, 0.5])),
+        (&skin, "/landmarks/0/0", json!(-3)),
+        (&skin, "/landmarks/0/0", json!(1e300)),
+    ] {
+        let reply = app
+            .guest
+            .post("/ai/analyze", &replace_field(body, pointer, value))
+            .await;
+        assert_eq!(
+            reply.json()["error"]["code"],
+            "invalid_request",
+            "{pointer}"
+        );
+    }
+}
+
+#[tokio::test]
+async fn refuses_unreadable_and_oversized_images_finally() {
+    let app = TestApp::start().await;
+
+    for kind in ["skin", "mood"] {
+        for jpeg in [b"not a JPEG".to_vec(), encode_jpeg(10_000, 1)] {
+            app.guest
+                .post("/ai/analyze", &build_photo_request(kind, &jpeg))
+                .await
+                .assert_error(422, "unreadable_image");
+        }
+    }
+}
+
+#[tokio::test]
+async fn refuses_landmarks_that_form_no_face() {
+    let app = TestApp::start().await;
+
+    for kind in ["skin", "mood"] {
+        let body = build_photo_request(kind, &encode_jpeg(768, 768));
+        let body = replace_field(&body, "/landmarks", json!(vec![[0.5, 0.5]; 468]));
+        app.guest
+            .post("/ai/analyze", &body)
+            .await
+            .assert_status(422);
+    }
+}
