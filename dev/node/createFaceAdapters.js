@@ -1,3 +1,4 @@
+// Skia's headless entry would also load its native renderer under Jest.
 import * as skiaEnums from '@shopify/react-native-skia/lib/commonjs/skia/types';
 import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import initCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';

@@ -13,7 +13,7 @@ const RUNTIME_DIRECTORY = path.join(
 const MODEL_FILE_NAMES = {
   detector: 'face_detection_short_range.tflite',
   landmarks: 'face_landmark.tflite',
-  embedding: 'face_embedding_float16.tflite',
+  embedding: 'face_embedding.tflite',
 };
 
 /**

@@ -13,12 +13,33 @@ import {
   INPUT_RANGES,
   mirrorPixels,
 } from '../../utils/face/inputTensors';
+import { getLandmarkBounds } from '../../utils/face/landmarkBounds';
 import {
   decodeLandmarks,
   LANDMARK_INPUT_SIZE,
 } from '../../utils/face/landmarkDecoding';
 import { averageWithMirror } from '../../utils/face/mirrorAverage';
 import { PhotoRejectedError } from '../../utils/face/photoRejection';
+import {
+  getTileRegions,
+  getZoomedOutRegion,
+} from '../../utils/face/searchRegions';
+
+/** An ear can reach a presence logit of about 0, and a clear face exceeds 10. */
+const MIN_SECOND_FACE_LOGIT = 4;
+
+/** Whether the centre of `region` lies inside the box of one of `faces`. */
+function isOnKnownFace({ centerX, centerY }, faces) {
+  return faces
+    .map(getLandmarkBounds)
+    .some(
+      ({ x, y, width, height }) =>
+        centerX > x &&
+        centerX < x + width &&
+        centerY > y &&
+        centerY < y + height
+    );
+}
 
 /** Finds the one face of a decoded image, and its landmarks. */
 export function createFaceLocator({ readRegion, runModel }) {
@@ -33,14 +54,42 @@ export function createFaceLocator({ readRegion, runModel }) {
     return runModel('landmarks', input);
   }
 
-  async function findFaces(image) {
-    const frame = getLetterboxRegion(image.width(), image.height());
-    const faces = [];
-    for (const detection of await detectFaces(image, frame)) {
+  /**
+   * The detector also fires on pets and patterns, so a face counts only when
+   * the landmark model confirms it.
+   * @returns {Promise<number[][][]>} `knownFaces`, and the new faces in `searchRegion`.
+   */
+  async function addFaces(knownFaces, image, searchRegion) {
+    const faces = [...knownFaces];
+    for (const detection of await detectFaces(image, searchRegion)) {
       const region = getDetectionRegion(detection);
+      if (isOnKnownFace(region, faces)) continue;
+      const minLogit = faces.length === 0 ? 0 : MIN_SECOND_FACE_LOGIT;
       const pixels = readRegion(image, region, LANDMARK_INPUT_SIZE);
-      const face = decodeLandmarks(await runLandmarkModel(pixels), region);
-      if (face.presenceLogit > 0) faces.push(face.points);
+      const { points, presenceLogit } = decodeLandmarks(
+        await runLandmarkModel(pixels),
+        region
+      );
+      if (
+        presenceLogit > minLogit &&
+        !isOnKnownFace(getLandmarkRegion(points, 1), faces)
+      ) {
+        faces.push(points);
+      }
+    }
+    return faces;
+  }
+
+  /** Stops searching once it has found two faces. */
+  async function findFaces(image) {
+    const size = [image.width(), image.height()];
+    let faces = await addFaces([], image, getLetterboxRegion(...size));
+    if (faces.length === 0) {
+      faces = await addFaces(faces, image, getZoomedOutRegion(...size));
+    }
+    for (const tile of getTileRegions(...size)) {
+      if (faces.length > 1) break;
+      faces = await addFaces(faces, image, tile);
     }
     return faces;
   }

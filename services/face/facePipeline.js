@@ -18,6 +18,7 @@ import {
   EYE_CROP_SIZE,
   getEyeCrops,
 } from '../../utils/face/eyeSampling';
+import { measureFeatures } from '../../utils/face/faceFeatures';
 import { getDistance, LANDMARKS } from '../../utils/face/faceMesh';
 import { computeFaceMetrics } from '../../utils/face/faceMetrics';
 import { alignHead, removeYawPattern } from '../../utils/face/headPose';
@@ -88,6 +89,7 @@ export function createFacePipeline({ readRegion, encodeRegion, runModel }) {
       advice: getCaptureAdvice(landmarks, {
         ...captureConditions,
         sharpness: estimateSharpness(eyes),
+        eyeAperture: measureFeatures(frontalPoints).eyes,
       }),
       face: computeFaceMetrics(removeYawPattern(frontalPoints)),
     };
@@ -115,5 +117,5 @@ export function createFacePipeline({ readRegion, encodeRegion, runModel }) {
     };
   }
 
-  return { locateFace, measureFace, computeEmbedding, createAnalysisCrop };
+  return { measureFace, computeEmbedding, createAnalysisCrop };
 }

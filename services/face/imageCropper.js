@@ -1,6 +1,7 @@
 import { getImageToCropMatrix } from '../../utils/face/cropRegions';
 import { JPEG_QUALITY } from '../../utils/face/photoFormat';
 import { PhotoRejectedError } from '../../utils/face/photoRejection';
+import { runInDisposalScope } from './disposalScope';
 
 /**
  * Decoding, cropping and resampling in Skia. It draws on CPU surfaces, whose
@@ -11,27 +12,26 @@ export function createImageCropper(graphics) {
   const { Skia, AlphaType, ColorType, FilterMode, MipmapMode } = graphics;
   const { ImageFormat, TileMode } = graphics;
 
-  /** Draws `region` on a square surface and returns `readSurface(surface)`. */
+  /** Draws `region` on a square surface and returns `readSurface(surface, track)`. */
   function renderRegion(image, region, size, readSurface) {
-    const surface = Skia.Surface.Make(size, size);
-    const paint = Skia.Paint();
-    const shader = image.makeShaderOptions(
-      TileMode.Clamp,
-      TileMode.Clamp,
-      FilterMode.Linear,
-      MipmapMode.Nearest
-    );
-    try {
-      paint.setShader(shader);
+    return runInDisposalScope(track => {
+      const paint = track(Skia.Paint());
+      paint.setShader(
+        track(
+          image.makeShaderOptions(
+            TileMode.Clamp,
+            TileMode.Clamp,
+            FilterMode.Linear,
+            MipmapMode.Nearest
+          )
+        )
+      );
+      const surface = track(Skia.Surface.Make(size, size));
       const canvas = surface.getCanvas();
       canvas.concat(getImageToCropMatrix(region, size));
       canvas.drawPaint(paint);
-      return readSurface(surface);
-    } finally {
-      shader.dispose();
-      paint.dispose();
-      surface.dispose();
-    }
+      return readSurface(surface, track);
+    });
   }
 
   return {
@@ -55,19 +55,17 @@ export function createImageCropper(graphics) {
           width: size,
           height: size,
           colorType: ColorType.RGBA_8888,
-          alphaType: AlphaType.Premul,
+          alphaType: AlphaType.Unpremul,
         })
       ),
 
     /** @returns {string} A JPEG in base64. */
     encodeRegion: (image, region, size) =>
-      renderRegion(image, region, size, surface => {
-        const snapshot = surface.makeImageSnapshot();
-        try {
-          return snapshot.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY);
-        } finally {
-          snapshot.dispose();
-        }
-      }),
+      renderRegion(image, region, size, (surface, track) =>
+        track(surface.makeImageSnapshot()).encodeToBase64(
+          ImageFormat.JPEG,
+          JPEG_QUALITY
+        )
+      ),
   };
 }

@@ -1,7 +1,9 @@
+import * as graphics from '@shopify/react-native-skia';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { getBoundedSize, JPEG_QUALITY } from '../../utils/face/photoFormat';
+import { getBoundedSize } from '../../utils/face/photoFormat';
 import { throwUnreadableImage } from '../../utils/face/photoRejection';
+import { convertToSrgbJpeg } from './srgbConversion';
 
 /** Android resizes bilinearly, which aliases unless each step at most halves. */
 function resizeInSteps(context, original) {
@@ -17,7 +19,7 @@ async function saveAsJpeg(context) {
   try {
     return await image.saveAsync({
       format: SaveFormat.JPEG,
-      compress: JPEG_QUALITY / 100,
+      compress: 1,
     });
   } finally {
     image.release();
@@ -45,7 +47,8 @@ export async function normalizePhoto(uri) {
     resizeInSteps(context, original);
     original.release();
     const { uri: jpegUri, width, height } = await saveAsJpeg(context);
-    return { bytes: await readAndDeleteFile(jpegUri), width, height };
+    const resizedBytes = await readAndDeleteFile(jpegUri);
+    return { bytes: convertToSrgbJpeg(graphics, resizedBytes), width, height };
   } finally {
     context.release();
   }

@@ -79,6 +79,13 @@ const PHOTO_BUILDERS = {
 
   twoFaces: addSecondFace(1),
   smallSecondFace: addSecondFace(1 / 3),
+  /** Hopper's face is a quarter of the size, in front of a corner. */
+  tinySecondFace: editAstronaut(async image => {
+    const input = await (await openHopper()).resize(150).toBuffer();
+    return image
+      .extend({ bottom: 80, background: BACKGROUND })
+      .composite([{ input, gravity: 'southeast' }]);
+  }),
   cat: () => encodeJpeg(openFixture('chelsea.png').resize({ height: 600 })),
   noFace: () =>
     encodeJpeg(

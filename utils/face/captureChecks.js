@@ -13,7 +13,9 @@ const ADVISED_FACE_WIDTH_PX = 320;
 /** A wider face is close enough to the lens for perspective to distort it. */
 const MAX_ADVISED_FACE_WIDTH = 0.85;
 const MIN_ADVISED_BRIGHTNESS = -2;
-const MIN_ADVISED_SHARPNESS = -3;
+const MIN_ADVISED_SHARPNESS = -1.2;
+/** Narrower eyes show too little sclera for `brightness` to follow the light. */
+const MIN_EYE_APERTURE = 0.22;
 
 /** The fraction of the landmarks' box that lies inside the unit frame. */
 function getVisibleFraction(landmarks) {
@@ -53,15 +55,18 @@ export function checkFraming(landmarks, { faceWidth, roll, yaw }) {
 /**
  * What would improve a photo that passed the checks.
  * @param {number[][]} landmarks From 0 to 1 inside the image.
- * @param {{faceWidth: number, faceWidthPx: number, brightness: number, sharpness: number}} conditions
+ * @param {{faceWidth: number, faceWidthPx: number, brightness: number, sharpness: number, eyeAperture: number}} conditions
  * @returns {('too_dark' | 'blurred' | 'move_closer' | 'move_back')[]}
  */
 export function getCaptureAdvice(landmarks, conditions) {
-  const { faceWidth, faceWidthPx, brightness, sharpness } = conditions;
+  const { faceWidth, faceWidthPx, brightness, sharpness, eyeAperture } =
+    conditions;
   const isTooClose =
     faceWidth > MAX_ADVISED_FACE_WIDTH || getVisibleFraction(landmarks) < 1;
   const advice = [];
-  if (brightness < MIN_ADVISED_BRIGHTNESS) advice.push('too_dark');
+  if (brightness < MIN_ADVISED_BRIGHTNESS && eyeAperture >= MIN_EYE_APERTURE) {
+    advice.push('too_dark');
+  }
   if (sharpness < MIN_ADVISED_SHARPNESS) advice.push('blurred');
   if (isTooClose) advice.push('move_back');
   else if (faceWidthPx < ADVISED_FACE_WIDTH_PX) advice.push('move_closer');

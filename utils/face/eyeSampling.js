@@ -31,8 +31,8 @@ const SCLERA_RANKS = [2, 12];
 const REFERENCE_SCLERA_GREEN = 0.3;
 /** Keeps the logarithm of a black pixel finite. */
 const BLACK_LEVEL = 0.002;
-const FINE_STEP = 1;
-const COARSE_STEP = 4;
+const FINE_STEP = 2;
+const COARSE_STEP = 6;
 
 /**
  * @typedef {object} EyeCrop
