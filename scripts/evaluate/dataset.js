@@ -13,7 +13,7 @@ const VIEWS = {
 };
 
 /** A 3:4 frame in which the face spans about half the width, as in a selfie. */
-const SELFIE_FRAME = { left: 255, top: 130, width: 840, height: 1120 };
+export const SELFIE_FRAME = { left: 255, top: 130, width: 840, height: 1120 };
 const STUDIO_PHOTO_SIDE = 1350;
 
 /**
@@ -55,6 +55,11 @@ export function loadSelfie(subject, view) {
       .resize(STUDIO_PHOTO_SIDE)
       .extract(SELFIE_FRAME)
   );
+}
+
+/** The key of a subject's group, by sex and ethnicity. */
+export function getDemographicGroup({ sex, ethnicity }) {
+  return `${sex} ${ethnicity}`;
 }
 
 /** @returns {Map<string, T[]>} `items` by the key that `getKey` gives each. */

@@ -11,11 +11,13 @@ import { encodeLosslessly, loadSelfie, loadSubjects } from './dataset';
  * @typedef {{title: string, rows: Record<string, string | number>[]}} Table
  */
 
+const keepPhoto = image => image;
+
 /** What every table is computed from: the subjects, and their scans. */
 export async function createEvaluation(datasetDirectory, { apiUrl } = {}) {
   const subjects = await loadSubjects(datasetDirectory);
   const scanner = await createScanner({ apiUrl });
-  const uneditedScans = new Map();
+  const scansByView = new Map();
 
   /** @param {PhotoEdit} edit */
   async function scanEditedView(view, edit) {
@@ -35,15 +37,16 @@ export async function createEvaluation(datasetDirectory, { apiUrl } = {}) {
     /**
      * Scans one view of every subject, in the order of `subjects`.
      * @param {'neutral' | 'smiling' | 'left' | 'right'} view
-     * @param {PhotoEdit} [edit] Scans without one are computed only once.
+     * @param {PhotoEdit} [edit] A view is scanned once for each edit function.
      * @returns {Promise<object[]>} `subject` and the result of `scanPhoto`.
      */
-    async scanView(view, edit) {
-      if (edit) return scanEditedView(view, edit);
-      if (!uneditedScans.has(view)) {
-        uneditedScans.set(view, await scanEditedView(view, image => image));
+    async scanView(view, edit = keepPhoto) {
+      if (!scansByView.has(view)) scansByView.set(view, new WeakMap());
+      const scansByEdit = scansByView.get(view);
+      if (!scansByEdit.has(edit)) {
+        scansByEdit.set(edit, await scanEditedView(view, edit));
       }
-      return uneditedScans.get(view);
+      return scansByEdit.get(edit);
     },
   };
 }

@@ -1,12 +1,18 @@
 // Prints the accuracy and stability tables of the docs.
 import { resolveArgumentPath, runCommand } from '../runCommand';
+import { createAttractivenessTables } from './attractivenessTables';
+import { createCaptureTables } from './captureTables';
 import { createEvaluation } from './evaluation';
 import { createStabilityTables } from './stabilityTables';
 import { printTable } from './tables';
+import { createTwinTables } from './twinTables';
 
 /** Each `createTables` takes an `Evaluation` and returns a list of `Table`s. */
 const SECTIONS = {
+  capture: { createTables: createCaptureTables },
   stability: { createTables: createStabilityTables },
+  attractiveness: { createTables: createAttractivenessTables },
+  twins: { createTables: createTwinTables },
 };
 
 const COMMAND = {
