@@ -26,10 +26,16 @@ pub enum ErrorCode {
     AccountDeleted,
     Forbidden,
     NotFound,
+    ScanNotFound,
     RequestTimeout,
     MediaInUse,
     ScanLimitReached,
     NoteLimitReached,
+    BlockLimitReached,
+    ConsentRequired,
+    DisplayNameRequired,
+    PostHidden,
+    TwinOptInRequired,
     ScanDeleted,
     NoteDeleted,
     PayloadTooLarge,
@@ -43,6 +49,8 @@ pub enum ErrorCode {
     GlassesDetected,
     EyesNotVisible,
     RateLimited,
+    ShareLimitReached,
+    TwinLimitReached,
     InternalError,
     Overloaded,
     MailUnavailable,
@@ -57,16 +65,19 @@ impl ErrorCode {
             | GoogleTokenInvalid | MediaNotFound => StatusCode::BAD_REQUEST,
             Unauthorized | AccountDeleted => StatusCode::UNAUTHORIZED,
             Forbidden => StatusCode::FORBIDDEN,
-            NotFound => StatusCode::NOT_FOUND,
+            NotFound | ScanNotFound => StatusCode::NOT_FOUND,
             RequestTimeout => StatusCode::REQUEST_TIMEOUT,
-            MediaInUse | ScanLimitReached | NoteLimitReached => StatusCode::CONFLICT,
+            MediaInUse | ScanLimitReached | NoteLimitReached | BlockLimitReached
+            | ConsentRequired | DisplayNameRequired | PostHidden | TwinOptInRequired => {
+                StatusCode::CONFLICT
+            }
             ScanDeleted | NoteDeleted => StatusCode::GONE,
             PayloadTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             UnreadableImage | SkinNotVisible | PhotoGreyscale | PhotoOverexposed | PhotoTooDark
             | PhotoBlurred | LightUneven | GlassesDetected | EyesNotVisible => {
                 StatusCode::UNPROCESSABLE_ENTITY
             }
-            RateLimited => StatusCode::TOO_MANY_REQUESTS,
+            RateLimited | ShareLimitReached | TwinLimitReached => StatusCode::TOO_MANY_REQUESTS,
             InternalError => StatusCode::INTERNAL_SERVER_ERROR,
             Overloaded | MailUnavailable | ServiceUnavailable => StatusCode::SERVICE_UNAVAILABLE,
         }

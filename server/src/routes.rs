@@ -2,7 +2,9 @@
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use crate::{account, analysis, auth, media, operations, sync};
+use crate::{
+    account, analysis, auth, blocks, live, media, moderation, operations, stars, sync, twins,
+};
 
 /// Handlers are added with `service`, because `route` omits them from the OpenAPI document.
 pub fn register_routes(config: &mut ServiceConfig) {
@@ -36,5 +38,23 @@ pub fn register_routes(config: &mut ServiceConfig) {
         .service(sync::moods::delete_moods)
         .service(sync::notes::list_note_changes)
         .service(sync::notes::put_note)
-        .service(sync::notes::delete_notes);
+        .service(sync::notes::delete_notes)
+        .service(stars::feed::list_posts)
+        .service(stars::feed::list_my_posts)
+        .service(stars::feed::get_post)
+        .service(stars::share::share_scan)
+        .service(stars::share::make_post_private)
+        .service(stars::likes::like_post)
+        .service(stars::likes::unlike_post)
+        .service(moderation::reports::report_post)
+        .service(moderation::queue::list_reported_posts)
+        .service(moderation::decisions::hide_post)
+        .service(moderation::decisions::dismiss_reports)
+        .service(blocks::list_blocks)
+        .service(blocks::block_user)
+        .service(blocks::unblock_user)
+        .service(twins::profile::put_twin_profile)
+        .service(twins::profile::delete_twin_profile)
+        .service(twins::search::list_twins)
+        .service(live::handshake::open_socket);
 }

@@ -7,8 +7,10 @@ use crate::auth::{CodeHasher, GoogleVerifier, SessionKeys};
 use crate::config::Config;
 use crate::database;
 use crate::http::rate_limit::ClientRateLimits;
+use crate::live::{ChangeBus, SocketLimits};
 use crate::mail::Mailer;
 use crate::media::MediaStore;
+use crate::twins::TwinIndex;
 
 pub struct AppState {
     pub config: Config,
@@ -20,11 +22,15 @@ pub struct AppState {
     pub code_hasher: CodeHasher,
     pub google: Option<GoogleVerifier>,
     pub rate_limits: ClientRateLimits,
+    pub changes: ChangeBus,
+    pub socket_limits: SocketLimits,
+    pub twin_index: TwinIndex,
 }
 
 impl AppState {
     pub async fn new(config: Config) -> anyhow::Result<Self> {
         let pool = database::connect(&config.database).await?;
+        let changes = ChangeBus::start(&config.database).await?;
         Ok(Self {
             media: MediaStore::new(pool.clone(), &config.media_location)?,
             mailer: Mailer::new(&config)?,
@@ -37,6 +43,9 @@ impl AppState {
                 .map(GoogleVerifier::new)
                 .transpose()?,
             rate_limits: ClientRateLimits::new(config.client_rate_limit_multiplier),
+            socket_limits: SocketLimits::default(),
+            twin_index: TwinIndex::start(pool.clone(), changes.subscribe()).await?,
+            changes,
             pool,
             config,
         })

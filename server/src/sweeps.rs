@@ -8,9 +8,10 @@ use anyhow::Context;
 use sqlx::PgPool;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
-use crate::auth;
 use crate::media::MediaStore;
+use crate::sharing::quota;
 use crate::state::AppState;
+use crate::{auth, stars};
 
 const EVERY_MINUTE: &str = "0 * * * * *";
 
@@ -18,6 +19,12 @@ pub async fn run_sweeps(pool: &PgPool, media: &MediaStore) -> anyhow::Result<()>
     auth::delete_expired_rows(pool)
         .await
         .context("cannot delete expired sign-in data")?;
+    quota::delete_expired_uses(pool)
+        .await
+        .context("cannot delete expired quota uses")?;
+    stars::expire_recent_posts(pool)
+        .await
+        .context("cannot expire the ranked posts")?;
     media
         .delete_expired(None)
         .await

@@ -9,6 +9,7 @@ use super::{User, get_user};
 use crate::auth::CurrentUser;
 use crate::domain::Timestamp;
 use crate::error::ApiResult;
+use crate::sharing::export::CommunityExport;
 use crate::state::AppState;
 use crate::sync::moods::Mood;
 use crate::sync::notes::Note;
@@ -28,6 +29,7 @@ struct AccountExport {
     moods: Vec<StoredRecord>,
     #[schema(value_type = Vec<Note>)]
     notes: Vec<StoredRecord>,
+    community: CommunityExport,
     /// Every stored photo, for `GET /media/{key}`.
     media_keys: Vec<Uuid>,
 }
@@ -75,6 +77,7 @@ pub async fn export_me(
     )
     .fetch_one(&mut *snapshot)
     .await?;
+    let community = CommunityExport::load(&mut snapshot, user.id).await?;
     snapshot.commit().await?;
     Ok(web::Json(AccountExport {
         user: account,
@@ -83,6 +86,7 @@ pub async fn export_me(
         scans: row.scans.into_iter().map(StoredRecord).collect(),
         moods: row.moods.into_iter().map(StoredRecord).collect(),
         notes: row.notes.into_iter().map(StoredRecord).collect(),
+        community,
         media_keys: row.media_keys,
     }))
 }

@@ -43,11 +43,11 @@ pub async fn get_user(executor: impl PgExecutor<'_>, user_id: Uuid) -> ApiResult
     sqlx::query_as!(
         User,
         r#"SELECT id, email, display_name, language AS "language: Language", role AS "role: Role",
-            false AS "twin_opt_in!", NULL::uuid AS twin_scan_id,
+            scan_id IS NOT NULL AS "twin_opt_in!", scan_id AS "twin_scan_id?",
             community_consent_at AS "community_consent_at: Timestamp",
             disclaimer_accepted_at AS "disclaimer_accepted_at: Timestamp",
             created_at AS "created_at: Timestamp"
-        FROM users WHERE id = $1"#,
+        FROM users LEFT JOIN twin_profiles ON user_id = id WHERE id = $1"#,
         user_id,
     )
     .fetch_optional(executor)

@@ -101,6 +101,12 @@ define_bounded_number!(
 #[serde(try_from = "Vec<[Coordinate; 2]>")]
 pub struct Landmarks(Vec<[Coordinate; 2]>);
 
+impl Landmarks {
+    pub fn iter_points(&self) -> impl Iterator<Item = [f64; 2]> {
+        self.0.iter().map(|[x, y]| [x.0, y.0])
+    }
+}
+
 impl TryFrom<Vec<[Coordinate; 2]>> for Landmarks {
     type Error = String;
 

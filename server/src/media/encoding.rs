@@ -4,18 +4,35 @@ use std::io::Cursor;
 
 use anyhow::Context;
 use image::codecs::jpeg::JpegEncoder;
+use image::imageops::FilterType;
 use image::{DynamicImage, ImageDecoder, ImageError, ImageReader, ImageResult, Limits};
 
+use super::FaceBox;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 
-pub const MAX_IMAGE_SIDE: u32 = 4096;
+const MAX_IMAGE_SIDE: u32 = 4096;
 /// Fits the largest accepted image at 8 bits per RGBA channel.
 const MAX_DECODED_BYTES: u64 = 4 * (MAX_IMAGE_SIDE as u64).pow(2);
 const JPEG_QUALITY: u8 = 90;
 
-/// Returns an upright JPEG without metadata, whose longer side is at most `max_side` pixels.
-pub fn reencode_image(bytes: &[u8], max_side: u32) -> ApiResult<Vec<u8>> {
-    let mut image = decode_upright(bytes).map_err(|error| match error {
+/// Returns an upright JPEG without metadata.
+pub fn reencode_image(bytes: &[u8]) -> ApiResult<Vec<u8>> {
+    encode_jpeg(decode_image(bytes)?)
+}
+
+/// Returns the part of the image that frames the face, as a JPEG of at most `max_height` rows.
+pub fn encode_portrait(bytes: &[u8], face_box: FaceBox, max_height: u32) -> ApiResult<Vec<u8>> {
+    let image = decode_image(bytes)?;
+    let frame = face_box.compute_frame(image.width(), image.height());
+    let mut portrait = image.crop_imm(frame.left, frame.top, frame.width, frame.height);
+    if frame.height > max_height {
+        portrait = portrait.resize(max_height, max_height, FilterType::CatmullRom);
+    }
+    encode_jpeg(portrait)
+}
+
+fn decode_image(bytes: &[u8]) -> ApiResult<DynamicImage> {
+    decode_upright(bytes).map_err(|error| match error {
         ImageError::Limits(_) => ApiError::new(
             ErrorCode::PayloadTooLarge,
             format!(
@@ -26,10 +43,10 @@ pub fn reencode_image(bytes: &[u8], max_side: u32) -> ApiResult<Vec<u8>> {
             ErrorCode::UnreadableImage,
             format!("file is not a valid JPEG, PNG or WebP image: {error}"),
         ),
-    })?;
-    if image.width().max(image.height()) > max_side {
-        image = image.thumbnail(max_side, max_side);
-    }
+    })
+}
+
+fn encode_jpeg(image: DynamicImage) -> ApiResult<Vec<u8>> {
     let mut jpeg = Vec::new();
     DynamicImage::from(image.into_rgb8())
         .write_with_encoder(JpegEncoder::new_with_quality(&mut jpeg, JPEG_QUALITY))

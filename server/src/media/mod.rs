@@ -6,7 +6,9 @@
 
 mod access;
 mod encoding;
+mod framing;
 pub mod handlers;
 mod store;
 
+pub use framing::FaceBox;
 pub use store::MediaStore;

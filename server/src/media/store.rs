@@ -12,7 +12,8 @@ use object_store::{ObjectStore, ObjectStoreExt, RetryConfig};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::encoding::{MAX_IMAGE_SIDE, reencode_image};
+use super::FaceBox;
+use super::encoding::{encode_portrait, reencode_image};
 use crate::account::lock_user;
 use crate::blocking_pool::BlockingPool;
 use crate::config::MediaLocation;
@@ -42,21 +43,30 @@ impl MediaStore {
 
     /// Stores an uploaded image. The key expires unless a row references it within an hour.
     pub async fn create(&self, owner_id: Uuid, image: Bytes) -> ApiResult<Uuid> {
-        self.create_resized(owner_id, image, MAX_IMAGE_SIDE).await
+        let jpeg = self
+            .encoding_pool
+            .run(move || reencode_image(&image))
+            .await??;
+        self.store_jpeg(owner_id, jpeg).await
     }
 
-    /// Stores an independent copy of at most `max_side` pixels a side, which expires like an upload.
+    /// Stores an independent copy that is framed on the face, which expires like an upload.
     ///
     /// The caller authorises access to `source_key`, and must not hold a transaction, because this
     /// function takes its own connection and locks the owner's row.
-    pub async fn create_copy(
+    pub async fn create_portrait(
         &self,
         owner_id: Uuid,
         source_key: Uuid,
-        max_side: u32,
+        face_box: FaceBox,
+        max_height: u32,
     ) -> ApiResult<Uuid> {
-        self.create_resized(owner_id, self.read(source_key).await?, max_side)
-            .await
+        let source = self.read(source_key).await?;
+        let jpeg = self
+            .encoding_pool
+            .run(move || encode_portrait(&source, face_box, max_height))
+            .await??;
+        self.store_jpeg(owner_id, jpeg).await
     }
 
     /// Returns the JPEG. The caller authorises access to `key`.
@@ -114,11 +124,7 @@ impl MediaStore {
         })
     }
 
-    async fn create_resized(&self, owner_id: Uuid, image: Bytes, max_side: u32) -> ApiResult<Uuid> {
-        let jpeg = self
-            .encoding_pool
-            .run(move || reencode_image(&image, max_side))
-            .await??;
+    async fn store_jpeg(&self, owner_id: Uuid, jpeg: Vec<u8>) -> ApiResult<Uuid> {
         let key = self.insert_row(owner_id).await?;
         if let Err(error) = self.objects.put(&build_path(key), jpeg.into()).await {
             // Failed attempts during an outage must not use up the owner's quota.

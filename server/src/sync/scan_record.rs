@@ -96,8 +96,9 @@ pub struct Proportions {
     lip_chin: Ratio,
 }
 
-#[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "lowercase")]
+#[sqlx(type_name = "face_shape", rename_all = "lowercase")]
 pub enum FaceShape {
     Oval,
     Round,
