@@ -5,9 +5,11 @@ import { createApiClient } from './apiClient';
 import { createAuthService } from './auth';
 import { createCaptureService } from './captures';
 import { createConnectivityService } from './connectivity';
+import { createDuelService } from './duels';
 import { createDataExport } from './export/dataExport';
 import { createFaceAnalyzer } from './faceAnalyzer';
 import { createLipstickService } from './lipstick';
+import { createMoodReplacement } from './moodReplacement';
 import { createNoteService } from './notes';
 import { createCaptureFiles } from './records/captureFiles';
 import { createRecordRepository } from './records/recordRepository';
@@ -48,6 +50,8 @@ export function createServices(adapters) {
   services.account = createAccountService(getDependencies());
   services.dataExport = createDataExport(getDependencies());
   services.notes = createNoteService(getDependencies());
+  services.moodReplacement = createMoodReplacement(getDependencies());
+  services.duels = createDuelService(getDependencies());
 
   return {
     ...services,
@@ -69,6 +73,7 @@ export function createServices(adapters) {
       const stopFunctions = [
         services.connectivity.start(),
         services.analysis.start(),
+        services.moodReplacement.start(),
         services.sync.start(),
         services.sessionClosure.start(),
       ];

@@ -1,4 +1,5 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
+import { openSettings } from 'expo-linking';
 
 /** The still camera of the Capture screen. */
-export const camera = { CameraView, useCameraPermissions };
+export const camera = { CameraView, openSettings, useCameraPermissions };

@@ -1,0 +1,1 @@
+export { MoodDiary as default } from '../../components/mood/MoodDiary';

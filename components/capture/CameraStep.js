@@ -1,0 +1,114 @@
+import { useIsFocused } from 'expo-router';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useServices } from '../../stores/servicesContext';
+import { playHaptic } from '../haptics';
+import { CameraControls } from './CameraControls';
+import { CameraGuide } from './CameraGuide';
+import { CaptureLayout } from './CaptureLayout';
+import { FrameMessage } from './FrameMessage';
+
+function PermissionMessage() {
+  const { t } = useTranslation();
+  const { camera } = useServices().adapters;
+  const openSettings = useAsyncAction(
+    camera.openSettings,
+    t('capture.settingsFailed')
+  );
+  return (
+    <FrameMessage
+      icon='camera-outline'
+      title={t('capture.deniedTitle')}
+      message={t('capture.deniedMessage')}
+      action={{ label: t('capture.openSettings'), onPress: openSettings.run }}
+    />
+  );
+}
+
+function CameraSession({
+  permission,
+  isActive,
+  instruction,
+  previousScan,
+  options,
+  onOptionsChange,
+  onPhoto,
+  onChoosePhoto,
+}) {
+  const { t } = useTranslation();
+  const { CameraView } = useServices().adapters.camera;
+  const cameraRef = useRef(null);
+  const [isReady, setIsReady] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const takePhoto = useAsyncAction(async () => {
+    playHaptic('capture');
+    const { uri } = await cameraRef.current.takePictureAsync();
+    onPhoto({ uri });
+  }, t('capture.shutterFailed'));
+
+  const flipCamera = () =>
+    onOptionsChange({ facing: options.facing === 'front' ? 'back' : 'front' });
+
+  return (
+    <CaptureLayout
+      controls={
+        <CameraControls
+          canTakePhoto={isReady && !hasFailed && !takePhoto.isRunning}
+          canFlip={isActive && !takePhoto.isRunning}
+          onTakePhoto={takePhoto.run}
+          onFlip={flipCamera}
+          onChoosePhoto={onChoosePhoto}
+        />
+      }
+    >
+      {permission === 'denied' && <PermissionMessage />}
+      {hasFailed && (
+        <FrameMessage
+          icon='videocam-off-outline'
+          title={t('capture.unavailableTitle')}
+          message={t('capture.unavailableMessage')}
+        />
+      )}
+      {isActive && !hasFailed && (
+        <>
+          <CameraView
+            ref={cameraRef}
+            facing={options.facing}
+            onCameraReady={() => setIsReady(true)}
+            onMountError={() => setHasFailed(true)}
+            style={StyleSheet.absoluteFill}
+          />
+          <CameraGuide
+            instruction={instruction}
+            previousScan={previousScan}
+            options={options}
+            onOptionsChange={onOptionsChange}
+          />
+        </>
+      )}
+    </CaptureLayout>
+  );
+}
+
+/**
+ * The viewfinder and its controls. The camera runs only while the screen is
+ * focused, and each start of it begins with fresh state.
+ *
+ * @param {object} props
+ * @param {'undetermined' | 'granted' | 'denied'} props.permission
+ * @param {{ facing: 'front' | 'back', hasOutline: boolean }} props.options
+ */
+export function CameraStep(props) {
+  const isActive = useIsFocused() && props.permission === 'granted';
+  return (
+    <CameraSession
+      key={`${props.options.facing}:${isActive}`}
+      isActive={isActive}
+      {...props}
+    />
+  );
+}

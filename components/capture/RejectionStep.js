@@ -1,0 +1,47 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { Button } from '../Button';
+import { ButtonPair } from '../ButtonPair';
+import { playHaptic } from '../haptics';
+import { CaptureLayout } from './CaptureLayout';
+import { FrameMessage } from './FrameMessage';
+import { getRejectionIcon } from './rejectionIcons';
+
+/** Why a photo was refused, on the phone or by the server, and the fix. */
+export function RejectionStep({ reason, onRetake, onChoosePhoto }) {
+  const { t } = useTranslation();
+  const title = t(`rejections.${reason}.title`);
+
+  useEffect(() => {
+    playHaptic('error');
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <CaptureLayout
+      reason={reason}
+      controls={
+        <ButtonPair>
+          <Button
+            variant='tinted'
+            label={t('capture.choosePhoto')}
+            onPress={onChoosePhoto}
+          />
+          <Button
+            icon='camera-outline'
+            label={t('common.retake')}
+            onPress={onRetake}
+          />
+        </ButtonPair>
+      }
+    >
+      <FrameMessage
+        icon={getRejectionIcon(reason)}
+        title={title}
+        message={t(`rejections.${reason}.fix`)}
+      />
+    </CaptureLayout>
+  );
+}

@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useLandmarks } from '../../hooks/useCaptureFiles';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getDisplayedShape } from '../../utils/displayedShape';
+import { METRICS } from '../../utils/metrics';
+import { colors, spacing } from '../../utils/theme';
+import { AppText } from '../AppText';
+import { FaceMesh } from '../brand/FaceMesh';
+import { Card } from '../Card';
+import { Chip } from '../Chip';
+import { ScanPhoto } from '../ScanPhoto';
+import { ScoreRing } from '../ScoreRing';
+import { ChangeChip } from './ChangeChip';
+import { MeasurementOverlay } from './MeasurementOverlay';
+import { formatShape } from './shapeText';
+
+function ShapeChip({ face }) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const shape = formatShape(t, face);
+  const confidence = formatPercent(100 * face.shapeConfidence);
+  return (
+    <Chip
+      label={
+        getDisplayedShape(face) === 'mixed'
+          ? shape
+          : t('result.shapeConfidence', { shape, confidence })
+      }
+    />
+  );
+}
+
+/** The measured photo, above the score or, without it, the face shape. */
+export function FaceSummary({ scan, showsScore }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const landmarks = useLandmarks(scan);
+  return (
+    <Card isFlush>
+      <ScanPhoto
+        scan={scan}
+        zoom={0.66}
+        label={t('result.facePhotoLabel')}
+        style={styles.photo}
+      >
+        {mapping =>
+          landmarks && (
+            <MeasurementOverlay
+              landmarks={landmarks}
+              proportions={scan.face.proportions}
+              mapping={mapping}
+            />
+          )
+        }
+      </ScanPhoto>
+      <View style={styles.summary}>
+        {showsScore ? (
+          <ScoreRing
+            value={scan.face.beautyScore}
+            label={t('metrics.beautyScore')}
+          />
+        ) : (
+          <FaceMesh height={92} color={colors.decoration} />
+        )}
+        <View style={styles.text}>
+          <AppText variant='caption'>{formatDateTime(scan.capturedAt)}</AppText>
+          <AppText role='heading' variant='title'>
+            {showsScore ? t('result.scoreTitle') : t('result.shapeTitle')}
+          </AppText>
+          <ShapeChip face={scan.face} />
+          {showsScore && (
+            <ChangeChip scan={scan} metric={METRICS.beautyScore} />
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: '100%', aspectRatio: 1.16 },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    padding: spacing.lg,
+  },
+  text: { flex: 1, gap: spacing.xs },
+});

@@ -1,0 +1,12 @@
+import { getDisplayedShape } from '../../utils/displayedShape';
+
+/** Returns "Oval", or "Mixed: Oval and Heart" at a low confidence. */
+export function formatShape(t, face) {
+  const shape = t(`shapes.${face.faceShape}`);
+  return getDisplayedShape(face) === 'mixed'
+    ? t('result.mixedShape', {
+        first: shape,
+        second: t(`shapes.${face.secondFaceShape}`),
+      })
+    : shape;
+}
