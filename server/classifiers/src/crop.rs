@@ -1,5 +1,6 @@
 //! Bounded decoding of the uploaded crop, and resampling of the face inside it.
 
+use std::array;
 use std::io::Cursor;
 
 use image::{ImageFormat, ImageReader, Limits, RgbImage};
@@ -10,10 +11,11 @@ use crate::landmarks::{Landmarks, OUTER_EYE_CORNERS, Point, get_distance};
 /// The app sends 768 px. A larger image is refused from its header, before any allocation.
 pub const MAX_CROP_SIDE: u32 = 1024;
 
+const END_OF_IMAGE_MARKER: [u8; 2] = [0xff, 0xd9];
 const MAX_DECODE_BYTES: u64 = 16 << 20;
 /// The smallest face that capture accepts has over 100 px between the outer eye corners.
 const MIN_EYE_DISTANCE: f32 = 48.0;
-const MAX_SAMPLES_PER_AXIS: f32 = 4.0;
+const MAX_SAMPLES_PER_AXIS: f32 = 3.0;
 
 /// A decoded photo of one face, with its landmarks in pixels.
 pub struct FaceCrop {
@@ -35,6 +37,10 @@ impl FaceCrop {
     /// # Errors
     /// `UnreadableImage` for any other data or a side above [`MAX_CROP_SIDE`].
     pub fn decode(jpeg: &[u8], landmarks: &Landmarks) -> Result<Self, Rejection> {
+        // The decoder fills the missing rows of a truncated file with grey and reports no error.
+        if !jpeg.ends_with(&END_OF_IMAGE_MARKER) {
+            return Err(Rejection::UnreadableImage);
+        }
         let mut limits = Limits::default();
         limits.max_image_width = Some(MAX_CROP_SIDE);
         limits.max_image_height = Some(MAX_CROP_SIDE);
@@ -45,7 +51,7 @@ impl FaceCrop {
         Ok(Self::new(image.into_rgb8(), landmarks))
     }
 
-    pub(crate) fn new(image: RgbImage, landmarks: &Landmarks) -> Self {
+    fn new(image: RgbImage, landmarks: &Landmarks) -> Self {
         let (width, height) = (image.width() as f32, image.height() as f32);
         let points = landmarks.as_slice().iter();
         let points = points.map(|[x, y]| [x * width, y * height]).collect();
@@ -94,7 +100,8 @@ impl FaceCrop {
             for y_offset in &offsets {
                 for x_offset in &offsets {
                     let point = viewport.map_to_crop([column + x_offset, row + y_offset]);
-                    self.add_bilinear_sample(point, transfer_table, &mut sum);
+                    let sample = self.sample_bilinear(point, transfer_table);
+                    sum = array::from_fn(|channel| sum[channel] + sample[channel]);
                 }
             }
             sum.map(|value| value / (count * count) as f32)
@@ -102,26 +109,41 @@ impl FaceCrop {
         (0..width * height).map(average_pixel).collect()
     }
 
-    fn add_bilinear_sample(&self, [x, y]: Point, transfer_table: &[f32; 256], sum: &mut [f32; 3]) {
-        let columns = get_interpolation_taps(x, self.image.width());
-        for (row, row_weight) in get_interpolation_taps(y, self.image.height()) {
-            for (column, column_weight) in columns {
-                let pixel = self.image.get_pixel(column, row).0;
-                for (total, level) in sum.iter_mut().zip(pixel) {
-                    *total += row_weight * column_weight * transfer_table[usize::from(level)];
-                }
-            }
-        }
+    fn sample_bilinear(&self, [x, y]: Point, transfer_table: &[f32; 256]) -> [f32; 3] {
+        let (pixels, _) = self.image.as_raw().as_chunks::<3>();
+        let width = self.image.width() as usize;
+        let (columns, x_fraction) = find_neighbors(x, width);
+        let (rows, y_fraction) = find_neighbors(y, self.image.height() as usize);
+        let read_pixel = |row: usize, column: usize| {
+            let [red, green, blue] = pixels[row * width + column];
+            let transfer = |level: u8| transfer_table[usize::from(level)];
+            [transfer(red), transfer(green), transfer(blue)]
+        };
+        let read_row = |row| {
+            interpolate(
+                read_pixel(row, columns[0]),
+                read_pixel(row, columns[1]),
+                x_fraction,
+            )
+        };
+        interpolate(read_row(rows[0]), read_row(rows[1]), y_fraction)
     }
 }
 
-/// Returns the two pixel indices around `position` on an axis of `length` pixels, with weights.
-fn get_interpolation_taps(position: f32, length: u32) -> [(u32, f32); 2] {
-    let last = length - 1;
+/// Returns the two pixel indices around `position` on an axis of `length` pixels, and the
+/// fraction of the way from the first to the second.
+fn find_neighbors(position: f32, length: usize) -> ([usize; 2], f32) {
+    let last = length as i32 - 1;
     let position = (position - 0.5).clamp(0.0, last as f32);
-    let index = position as u32;
-    let fraction = position - index as f32;
-    [(index, 1.0 - fraction), ((index + 1).min(last), fraction)]
+    let index = position as i32;
+    (
+        [index as usize, (index + 1).min(last) as usize],
+        position - index as f32,
+    )
+}
+
+fn interpolate(from: [f32; 3], to: [f32; 3], fraction: f32) -> [f32; 3] {
+    array::from_fn(|channel| from[channel] + fraction * (to[channel] - from[channel]))
 }
 
 impl Viewport {

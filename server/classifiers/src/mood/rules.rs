@@ -97,3 +97,100 @@ fn weigh_probability(probability: f32, threshold: f32) -> f32 {
     }
     (0.5 + 0.5 * (probability - threshold) / (1.0 - threshold)).min(1.0)
 }
+
+#[cfg(test)]
+mod tests {
+    use rand::rngs::StdRng;
+    use rand::{Rng, SeedableRng};
+
+    use super::*;
+
+    const NEUTRAL: usize = 0;
+    const HAPPY: usize = 1;
+    const SAD: usize = 2;
+    const SURPRISED: usize = 6;
+    const OPEN_EYES: EyeApertures = [0.35, 0.35];
+
+    /// Gives `probability` to one class of the network and the rest to neutral.
+    fn classify(class: usize, probability: f32, apertures: EyeApertures) -> MoodResult {
+        let mut probabilities = [0.0; 7];
+        probabilities[NEUTRAL] = 1.0 - probability;
+        probabilities[class] += probability;
+        select_mood(probabilities.into(), apertures)
+    }
+
+    #[test]
+    fn a_neutral_face_with_open_eyes_is_calm() {
+        assert_eq!(classify(NEUTRAL, 1.0, OPEN_EYES).label, MoodLabel::Calm);
+    }
+
+    #[test]
+    fn a_faint_smile_is_happy() {
+        assert_eq!(classify(HAPPY, 0.05, OPEN_EYES).label, MoodLabel::Happy);
+    }
+
+    #[test]
+    fn a_surprised_expression_is_surprised() {
+        assert_eq!(
+            classify(SURPRISED, 0.6, OPEN_EYES).label,
+            MoodLabel::Surprised
+        );
+    }
+
+    #[test]
+    fn a_frown_is_serious() {
+        assert_eq!(classify(SAD, 0.1, OPEN_EYES).label, MoodLabel::Serious);
+    }
+
+    #[test]
+    fn drooping_eyelids_are_tired() {
+        assert_eq!(classify(NEUTRAL, 1.0, [0.2, 0.2]).label, MoodLabel::Tired);
+    }
+
+    #[test]
+    fn a_wink_is_playful_even_with_a_smile() {
+        assert_eq!(classify(HAPPY, 1.0, [0.35, 0.25]).label, MoodLabel::Playful);
+    }
+
+    #[test]
+    fn eyes_narrowed_by_a_smile_are_not_tired() {
+        assert_eq!(classify(HAPPY, 0.9, [0.2, 0.2]).label, MoodLabel::Happy);
+    }
+
+    #[test]
+    fn a_trace_of_a_smile_in_a_frown_is_serious() {
+        let probabilities = [0.15, 0.05, 0.8, 0.0, 0.0, 0.0, 0.0];
+        assert_eq!(
+            select_mood(probabilities.into(), OPEN_EYES).label,
+            MoodLabel::Serious
+        );
+    }
+
+    #[test]
+    fn confidence_rises_with_the_evidence() {
+        let series = [
+            [0.1, 0.5, 0.9].map(|probability| classify(HAPPY, probability, OPEN_EYES)),
+            [0.6, 0.8, 1.0].map(|probability| classify(SURPRISED, probability, OPEN_EYES)),
+            [0.1, 0.5, 0.9].map(|probability| classify(SAD, probability, OPEN_EYES)),
+            [0.24, 0.2, 0.1].map(|aperture| classify(NEUTRAL, 1.0, [aperture; 2])),
+            [0.32, 0.3, 0.2].map(|aperture| classify(NEUTRAL, 1.0, [0.35, aperture])),
+            [0.015, 0.005, 0.0].map(|probability| classify(SAD, probability, OPEN_EYES)),
+        ];
+        for moods in series {
+            let is_rising = moods.is_sorted_by(|low, high| {
+                low.label == high.label && low.confidence < high.confidence
+            });
+            assert!(is_rising, "{moods:?}");
+        }
+    }
+
+    #[test]
+    fn confidence_is_always_between_a_half_and_one() {
+        let mut rng = StdRng::seed_from_u64(1);
+        for _ in 0..2000 {
+            let apertures = [(); 2].map(|()| rng.random_range(-0.2..0.6_f32).max(0.0));
+            let mood = classify(rng.random_range(0..7), rng.random(), apertures);
+            assert!((0.5..=1.0).contains(&mood.confidence), "{mood:?}");
+        }
+    }
+}

@@ -12,6 +12,8 @@ use super::{SkinResult, SkinTone};
 
 /// Pixels around the regions that a blur may read.
 const SUPPORT_MARGIN: usize = 2;
+/// Pixels around a clipped one that share its glare.
+const GLARE_MARGIN: usize = 2;
 /// Smaller log contrasts are quantization; the floor keeps their logarithm finite.
 const MIN_CONTRAST: f32 = 1e-3;
 
@@ -94,7 +96,10 @@ impl Measurements {
             .unite(&regions.chin)
             .dilate(SUPPORT_MARGIN);
 
-        let excluded = face.clipped.unite(&regions.cheek_lines);
+        let excluded = face
+            .clipped
+            .dilate(GLARE_MARGIN)
+            .unite(&regions.cheek_lines);
         let flat_skin = regions.get_flat_skin().exclude(&excluded);
         Self {
             grain: take_log(measure_grain(face, &flat_skin)),

@@ -4,6 +4,8 @@ use crate::landmarks::{Point, get_bounds};
 
 pub(super) const WIDTH: usize = 256;
 pub(super) const HEIGHT: usize = 320;
+/// Pixels convolved together. It divides `WIDTH`, and their sums fit in the SIMD registers.
+const BLOCK_WIDTH: usize = 32;
 
 /// One value for each pixel of the grid, in row-major order.
 #[derive(Clone)]
@@ -80,23 +82,27 @@ impl Plane {
         let targets = padded_rows.chunks_exact_mut(WIDTH).skip(radius);
         for (source, target) in self.0.chunks_exact(WIDTH).zip(targets) {
             padded_row[radius..radius + WIDTH].copy_from_slice(source);
-            for (offset, &weight) in kernel.iter().enumerate() {
-                add_scaled(target, &padded_row[offset..], weight);
-            }
+            convolve_row(target, &padded_row, 1, kernel);
         }
         let mut values = vec![0.0; WIDTH * HEIGHT];
         for (row, target) in values.chunks_exact_mut(WIDTH).enumerate() {
-            for (offset, &weight) in kernel.iter().enumerate() {
-                add_scaled(target, &padded_rows[(row + offset) * WIDTH..], weight);
-            }
+            convolve_row(target, &padded_rows[row * WIDTH..], WIDTH, kernel);
         }
         Self(values)
     }
 }
 
-fn add_scaled(target: &mut [f32], source: &[f32], weight: f32) {
-    for (total, value) in target.iter_mut().zip(source) {
-        *total += weight * value;
+/// Sets `target[index]` to the sum of `kernel[tap] * source[index + tap * stride]`.
+fn convolve_row(target: &mut [f32], source: &[f32], stride: usize, kernel: &[f32]) {
+    for (block_index, block) in target.chunks_exact_mut(BLOCK_WIDTH).enumerate() {
+        let mut totals = [0.0; BLOCK_WIDTH];
+        let windows = source[block_index * BLOCK_WIDTH..].windows(BLOCK_WIDTH);
+        for (weight, window) in kernel.iter().zip(windows.step_by(stride)) {
+            for (total, value) in totals.iter_mut().zip(window) {
+                *total += weight * value;
+            }
+        }
+        block.copy_from_slice(&totals);
     }
 }
 

@@ -9,7 +9,7 @@ use super::face::compute_luminance;
 use super::lighting::Lighting;
 
 /// Log RGB of the sclera under the reference light, close to that of the London Set's studio.
-const REFERENCE_SCLERA: [f32; 3] = [-0.57, -0.64, -0.64];
+const REFERENCE_SCLERA: [f32; 3] = [-0.6, -0.67, -0.67];
 
 /// Category of the individual typology angle, from lightest to deepest.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema)]
