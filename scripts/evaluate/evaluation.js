@@ -31,6 +31,7 @@ export async function createEvaluation(datasetDirectory, { apiUrl } = {}) {
   }
 
   return {
+    datasetDirectory,
     subjects,
     scanner,
 

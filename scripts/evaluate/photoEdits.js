@@ -5,7 +5,7 @@ import { encodeLosslessly, loadSelfie, SELFIE_FRAME } from './dataset';
 
 const CORNERS = ['northwest', 'northeast', 'southwest', 'southeast'];
 const STUDIO_BACKGROUND = '#d5d7d4';
-const DISPLAY_GAMMA = 2.2;
+export const DISPLAY_GAMMA = 2.2;
 
 export const mirrorPhoto = image => image.flop();
 
