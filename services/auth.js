@@ -13,13 +13,14 @@ const attemptSchema = z.object({
   /** Null for Google. */
   email: z.string().nullable(),
   returnTo: z.string().nullable(),
-  startedAt: z.number(),
+  /** Null until the server has sent the e-mail. */
+  sentAt: z.number().nullable(),
 });
 
 function isAwaitingCode(attempt) {
   return (
-    Boolean(attempt?.email) &&
-    Date.now() - attempt.startedAt < SIGN_IN_LIFETIME_MINUTES * 60_000
+    Boolean(attempt?.sentAt) &&
+    Date.now() - attempt.sentAt < SIGN_IN_LIFETIME_MINUTES * 60_000
   );
 }
 
@@ -53,14 +54,20 @@ export function createAuthService({
   /** Without an attempt, a new verifier lets the server name the refusal. */
   const getVerifier = () => attempt?.codeVerifier ?? createVerifier();
 
+  async function saveAttempt(newAttempt) {
+    await secureStore.setItem(ATTEMPT_KEY, JSON.stringify(newAttempt));
+    attempt = newAttempt;
+    store.setState({ returnTo: attempt.returnTo });
+  }
+
   /** @returns {Promise<string>} The attempt's `codeChallenge`. */
   async function startAttempt({ email, returnTo }) {
     // A resend keeps the verifier, so the earlier e-mail stays valid.
     const isResend = email !== null && email === attempt?.email;
-    const codeVerifier = isResend ? attempt.codeVerifier : createVerifier();
-    attempt = { codeVerifier, email, returnTo, startedAt: Date.now() };
-    await secureStore.setItem(ATTEMPT_KEY, JSON.stringify(attempt));
-    store.setState({ returnTo });
+    const { codeVerifier, sentAt } = isResend
+      ? attempt
+      : { codeVerifier: createVerifier(), sentAt: null };
+    await saveAttempt({ codeVerifier, email, returnTo, sentAt });
     return computeSha256(codeVerifier);
   }
 
@@ -109,6 +116,7 @@ export function createAuthService({
       await api.request('POST', '/auth/email', {
         body: { email, language, codeChallenge },
       });
+      await saveAttempt({ ...attempt, sentAt: Date.now() });
       store.setState({ pendingEmail: email });
     },
 

@@ -2,6 +2,8 @@ import { AuthRequest, Prompt, ResponseType } from 'expo-auth-session';
 import { createURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
+import { ApiError } from '../apiError';
+
 /**
  * Builds the OpenID Connect request for an ID token.
  *
@@ -41,7 +43,11 @@ export const googleSignIn = {
     }
     const { error, params } = request.parseReturnUrl(result.url);
     if (error && error.code !== 'access_denied') {
-      throw error;
+      throw new ApiError({
+        code: 'google_token_invalid',
+        message: `Google refused the sign-in (${error.code})`,
+        status: 400,
+      });
     }
     return params.id_token ?? null;
   },
