@@ -4,6 +4,10 @@ import { createAnalysisQueue } from './analysisQueue';
 import { createApiClient } from './apiClient';
 import { createAuthService } from './auth';
 import { createCaptureService } from './captures';
+import { createLiveUpdates } from './community/liveUpdates';
+import { createModerationService } from './community/moderation';
+import { createStarsService } from './community/stars';
+import { createTwinService } from './community/twins';
 import { createConnectivityService } from './connectivity';
 import { createDuelService } from './duels';
 import { createDataExport } from './export/dataExport';
@@ -50,6 +54,10 @@ export function createServices(adapters) {
   services.account = createAccountService(getDependencies());
   services.dataExport = createDataExport(getDependencies());
   services.notes = createNoteService(getDependencies());
+  services.stars = createStarsService(getDependencies());
+  services.moderation = createModerationService(getDependencies());
+  services.twins = createTwinService(getDependencies());
+  services.liveUpdates = createLiveUpdates(getDependencies());
   services.moodReplacement = createMoodReplacement(getDependencies());
   services.duels = createDuelService(getDependencies());
 

@@ -24,6 +24,7 @@ export function createBrowserAdapters({ apiUrl, inboxUrl }) {
     apiUrl,
     camera,
     createId: () => crypto.randomUUID(),
+    createWebSocket: (url, protocols) => new WebSocket(url, protocols),
     fetch: request => fetch(request),
     files,
     keyValueStore: AsyncStorage,

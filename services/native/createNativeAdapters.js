@@ -28,6 +28,7 @@ export function createNativeAdapters({ apiUrl }) {
     apiUrl,
     camera,
     createId: randomUUID,
+    createWebSocket: (url, protocols) => new WebSocket(url, protocols),
     fetch: request => fetch(request),
     files,
     keyValueStore: AsyncStorage,
