@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { CommunitySection } from '../../components/community/CommunitySection';
 import { Notice } from '../../components/Notice';
 import { PageTitle } from '../../components/PageTitle';
 import { AboutSection } from '../../components/profile/AboutSection';
@@ -33,6 +34,7 @@ export default function ProfileScreen() {
       <UnreadableRecordsNotice />
       <AccountCard />
       <PreferencesSection />
+      {user && <CommunitySection />}
       <DataSection />
       <AboutSection />
       <Notice message={t('common.disclaimer')} />

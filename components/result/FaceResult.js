@@ -7,6 +7,7 @@ import { useSettingsStore } from '../../stores/settingsStore';
 import { Card } from '../Card';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
+import { ShareToStarsButton } from '../stars/ShareToStarsButton';
 import { AdviceNotice } from './AdviceNotice';
 import { ExportSheet } from './ExportSheet';
 import { FaceSummary } from './FaceSummary';
@@ -42,6 +43,7 @@ export function FaceResult({ scan }) {
       }
       footer={
         <ResultFooter>
+          {scan.subject === 'self' && <ShareToStarsButton scan={scan} />}
           <SaveButton isSaved={scan.saved} save={save} />
         </ResultFooter>
       }

@@ -11,6 +11,7 @@ import { Button } from '../Button';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 import { PageTitle } from '../PageTitle';
+import { UnreadableRecordsNotice } from '../profile/UnreadableRecordsNotice';
 import { Section } from '../Section';
 import { SegmentedControl } from '../SegmentedControl';
 import { TrendCard } from './TrendCard';
@@ -60,6 +61,7 @@ export function TrackerHeader({
           />
         }
       />
+      <UnreadableRecordsNotice />
       <SegmentedControl
         label={t('tracker.filterLabel')}
         options={FILTERS.map(value => ({
