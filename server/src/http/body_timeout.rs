@@ -42,3 +42,29 @@ fn add_timeouts(payload: Payload, idle_timeout: Duration) -> Payload {
         payload: chunks.boxed_local(),
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use futures_util::TryStreamExt;
+
+    use super::*;
+
+    #[tokio::test]
+    async fn ends_an_endless_body_that_is_never_idle() {
+        let chunks = stream::repeat(()).then(|()| async {
+            tokio::time::sleep(Duration::from_millis(5)).await;
+            Ok(web::Bytes::from_static(b" "))
+        });
+        let payload = Payload::Stream {
+            payload: chunks.boxed_local(),
+        };
+
+        let outcome: Result<Vec<_>, _> = add_timeouts(payload, Duration::from_millis(50))
+            .try_collect()
+            .await;
+
+        assert!(
+            matches!(outcome, Err(PayloadError::Io(error)) if error.kind() == io::ErrorKind::TimedOut)
+        );
+    }
+}

@@ -1,9 +1,14 @@
 use base64::prelude::{BASE64_STANDARD, Engine};
-use lumela_classifiers::{ANALYSIS_VERSION, estimate_attractiveness};
+use lumela_classifiers::{
+    ANALYSIS_VERSION, FaceCrop, MoodClassifier, analyze_skin, estimate_attractiveness,
+};
 use serde_json::{Value, json};
 
 use crate::support::TestApp;
 use crate::support::fixtures::{build_landmarks, encode_jpeg, replace_field};
+
+const PORTRAIT_JPEG: &[u8] = include_bytes!("../../classifiers/tests/fixtures/astronaut.jpg");
+const PORTRAIT_LANDMARKS: &str = include_str!("../../classifiers/tests/fixtures/astronaut.json");
 
 fn build_embedding() -> Vec<f32> {
     (0..128u8)
@@ -32,6 +37,34 @@ async fn estimates_attractiveness_for_a_guest() {
         reply.json(),
         json!({ "analysisVersion": ANALYSIS_VERSION, "attractiveness": expected })
     );
+}
+
+#[tokio::test]
+async fn returns_the_classifiers_skin_and_mood_results_for_a_guest() {
+    let app = TestApp::start().await;
+    let landmarks: Value = serde_json::from_str(PORTRAIT_LANDMARKS).unwrap();
+    let crop = FaceCrop::decode(
+        PORTRAIT_JPEG,
+        &serde_json::from_value(landmarks.clone()).unwrap(),
+    )
+    .unwrap();
+    let skin = serde_json::to_string(&analyze_skin(&crop).unwrap()).unwrap();
+    let mood =
+        serde_json::to_string(&MoodClassifier::load(1).unwrap().classify(&crop).unwrap()).unwrap();
+
+    for (kind, expected) in [("skin", skin), ("mood", mood)] {
+        let body = replace_field(
+            &build_photo_request(kind, PORTRAIT_JPEG),
+            "/landmarks",
+            landmarks.clone(),
+        );
+        let reply = app
+            .guest
+            .post("/ai/analyze", &body)
+            .await
+            .assert_status(200);
+        assert_eq!(reply.json()[kind], expected.parse::<Value>().unwrap());
+    }
 }
 
 #[tokio::test]
