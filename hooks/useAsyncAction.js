@@ -1,32 +1,19 @@
-import { useState } from 'react';
-
 import { showToast } from '../components/toast';
+import { useAction } from './useAction';
 
 /**
- * Wraps `action` for a button: it runs once at a time, and a failure shows
+ * A `useAction` for a button: it runs once at a time, and a failure shows
  * `failureMessage` in a toast.
  *
- * @param {(...args: unknown[]) => Promise<unknown>} action
+ * @param {() => Promise<unknown>} action
  * @param {string} failureMessage
- * @returns {{ run: (...args: unknown[]) => Promise<unknown>, isRunning: boolean }}
- *   `run` resolves to the result of `action`, or to null after a failure.
+ * @returns {{ run: () => Promise<unknown>, isRunning: boolean }} `run` resolves
+ *   to the result of `action`, or to null after a reported failure.
  */
 export function useAsyncAction(action, failureMessage) {
-  const [isRunning, setIsRunning] = useState(false);
-
-  async function run(...args) {
-    if (isRunning) return null;
-    setIsRunning(true);
-    try {
-      return await action(...args);
-    } catch (error) {
-      console.warn('A user action failed', error);
-      showToast(failureMessage, { tone: 'error' });
-      return null;
-    } finally {
-      setIsRunning(false);
-    }
-  }
-
-  return { run, isRunning };
+  const { mutateAsync, isPending } = useAction(action, {
+    onError: () => showToast(failureMessage, { tone: 'error' }),
+  });
+  const run = async () => (isPending ? null : mutateAsync().catch(() => null));
+  return { run, isRunning: isPending };
 }

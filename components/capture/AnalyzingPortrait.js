@@ -84,7 +84,7 @@ function MeshOverlay({ landmarks, mapping: { width, height, mapPoint } }) {
       <Path
         d={createLinePath(MESH_EDGES.map(edge => edge.map(getPoint)))}
         stroke={colors.onDark}
-        strokeOpacity={0.55}
+        strokeOpacity={0.75}
         strokeWidth={0.75}
       />
       {MESH_VERTICES.map(index => {

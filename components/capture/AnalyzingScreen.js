@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useRecord } from '../../stores/recordStore';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { colors, spacing } from '../../utils/theme';
@@ -72,6 +73,7 @@ function StageList({ kind, doneCount, isTimedOut }) {
 export function AnalyzingScreen({ kind, session, state }) {
   const { t } = useTranslation();
   const draft = useRecord(state.draftId);
+  const titleVariant = useIsCompact() ? 'title' : 'display';
   const isTimedOut = state.status === 'timedOut';
   const stageIndex = STAGES.indexOf(state.stage);
   const doneCount =
@@ -109,7 +111,7 @@ export function AnalyzingScreen({ kind, session, state }) {
         <AppText variant='eyebrow' align='center'>
           {t('analyzing.step', { step: stageIndex + 1, total: STAGES.length })}
         </AppText>
-        <AppText role='heading' variant='display' align='center'>
+        <AppText role='heading' variant={titleVariant} align='center'>
           {isTimedOut
             ? t('analyzing.timeoutTitle')
             : t(`analyzing.titles.${kind}`)}

@@ -28,9 +28,28 @@ function PermissionMessage() {
   );
 }
 
-function CameraSession({
+/** The status of the camera named by `cameraKey`; a new key starts it afresh. */
+function useCameraStatus(cameraKey) {
+  const [state, setState] = useState({ cameraKey });
+  if (state.cameraKey !== cameraKey) setState({ cameraKey });
+  return {
+    isReady: Boolean(state.isReady) && !state.hasFailed,
+    hasFailed: Boolean(state.hasFailed),
+    reportReady: () => setState(current => ({ ...current, isReady: true })),
+    reportFailure: () => setState(current => ({ ...current, hasFailed: true })),
+  };
+}
+
+/**
+ * The viewfinder and its controls. The camera runs only while the screen is
+ * focused.
+ *
+ * @param {object} props
+ * @param {'undetermined' | 'granted' | 'denied'} props.permission
+ * @param {{ facing: 'front' | 'back', hasOutline: boolean }} props.options
+ */
+export function CameraStep({
   permission,
-  isActive,
   instruction,
   previousScan,
   options,
@@ -41,8 +60,10 @@ function CameraSession({
   const { t } = useTranslation();
   const { CameraView } = useServices().adapters.camera;
   const cameraRef = useRef(null);
-  const [isReady, setIsReady] = useState(false);
-  const [hasFailed, setHasFailed] = useState(false);
+  const isActive = useIsFocused() && permission === 'granted';
+  const cameraKey = isActive ? options.facing : null;
+  const { isReady, hasFailed, reportReady, reportFailure } =
+    useCameraStatus(cameraKey);
 
   const takePhoto = useAsyncAction(async () => {
     playHaptic('capture');
@@ -57,7 +78,7 @@ function CameraSession({
     <CaptureLayout
       controls={
         <CameraControls
-          canTakePhoto={isReady && !hasFailed && !takePhoto.isRunning}
+          canTakePhoto={isReady && !takePhoto.isRunning}
           canFlip={isActive && !takePhoto.isRunning}
           onTakePhoto={takePhoto.run}
           onFlip={flipCamera}
@@ -76,10 +97,11 @@ function CameraSession({
       {isActive && !hasFailed && (
         <>
           <CameraView
+            key={cameraKey}
             ref={cameraRef}
             facing={options.facing}
-            onCameraReady={() => setIsReady(true)}
-            onMountError={() => setHasFailed(true)}
+            onCameraReady={reportReady}
+            onMountError={reportFailure}
             style={StyleSheet.absoluteFill}
           />
           <CameraGuide
@@ -91,24 +113,5 @@ function CameraSession({
         </>
       )}
     </CaptureLayout>
-  );
-}
-
-/**
- * The viewfinder and its controls. The camera runs only while the screen is
- * focused, and each start of it begins with fresh state.
- *
- * @param {object} props
- * @param {'undetermined' | 'granted' | 'denied'} props.permission
- * @param {{ facing: 'front' | 'back', hasOutline: boolean }} props.options
- */
-export function CameraStep(props) {
-  const isActive = useIsFocused() && props.permission === 'granted';
-  return (
-    <CameraSession
-      key={`${props.options.facing}:${isActive}`}
-      isActive={isActive}
-      {...props}
-    />
   );
 }

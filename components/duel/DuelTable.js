@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { getDisplayedShape } from '../../utils/displayedShape';
 import { getDuelOutcome } from '../../utils/duel';
 import { colors, radii, sizes, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
@@ -55,6 +56,9 @@ function Row({ metric, first, second, winner, variant }) {
 export function DuelTable({ scans, metrics }) {
   const { t } = useTranslation();
   const { formatMetric } = useFormatters();
+  const hasMixedShape = Object.values(scans).some(
+    scan => getDisplayedShape(scan.face) === 'mixed'
+  );
   return (
     <ListGroup dividerInset={0}>
       {metrics.map(metric => (
@@ -72,7 +76,7 @@ export function DuelTable({ scans, metrics }) {
         first={formatShape(t, scans.A.face)}
         second={formatShape(t, scans.B.face)}
         winner='none'
-        variant='bodyStrong'
+        variant={hasMixedShape ? 'captionStrong' : 'subtitle'}
       />
     </ListGroup>
   );

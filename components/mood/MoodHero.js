@@ -1,9 +1,10 @@
 import { isToday } from 'date-fns/isToday';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { getMoodLineName } from '../../utils/moodDays';
 import { colors, radii, shadows, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
@@ -12,14 +13,13 @@ import { Icon } from '../Icon';
 import { ScanPhoto } from '../ScanPhoto';
 import { getMoodIcon } from './moodIcons';
 
-const MAX_DISC_SIZE = 200;
-const DISC_HEIGHT_FRACTION = 0.21;
+const DISC_SIZE = 200;
+const COMPACT_DISC_SIZE = 104;
 
 /** The photo in two rings. A restored mood has no photo, and shows its icon. */
 function MoodDisc({ record }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
-  const size = Math.min(MAX_DISC_SIZE, height * DISC_HEIGHT_FRACTION);
+  const size = useIsCompact() ? COMPACT_DISC_SIZE : DISC_SIZE;
   const discStyle = [styles.disc, { width: size, height: size }];
   const icon = record ? getMoodIcon(record) : 'happy-outline';
   return (
@@ -32,7 +32,7 @@ function MoodDisc({ record }) {
               label={t('mood.photoLabel')}
               style={discStyle}
             />
-            <View style={styles.badge}>
+            <View style={[styles.badge, { padding: size * 0.07 }]}>
               <Icon name={icon} size={24} />
             </View>
           </>
@@ -64,6 +64,7 @@ function MoodReading({ record }) {
           align='center'
           numberOfLines={1}
           adjustsFontSizeToFit
+          style={styles.label}
         >
           {t(`mood.labels.${label}`)}
         </AppText>
@@ -128,7 +129,7 @@ const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
   ring: {
@@ -149,10 +150,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     end: 0,
     bottom: spacing.xs,
-    padding: spacing.md,
     borderRadius: radii.pill,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
+  label: { paddingBottom: spacing.sm },
   confidence: { alignSelf: 'center' },
 });

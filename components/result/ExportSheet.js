@@ -7,6 +7,7 @@ import { formatCalendarDate } from '../../utils/calendarDate';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { ButtonPair } from '../ButtonPair';
+import { Card } from '../Card';
 import { showToast } from '../toast';
 import { ExportCard } from './ExportCard';
 
@@ -64,11 +65,13 @@ export function ExportSheet({ scan, isVisible, onClose }) {
         </ButtonPair>
       }
     >
-      <ExportCard
-        ref={cardRef}
-        scan={scan}
-        onPhotoLoad={() => setIsPhotoLoaded(true)}
-      />
+      <Card isFlush>
+        <ExportCard
+          ref={cardRef}
+          scan={scan}
+          onPhotoLoad={() => setIsPhotoLoaded(true)}
+        />
+      </Card>
     </BottomSheet>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLandmarks } from '../../hooks/useCaptureFiles';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { getDisplayedShape } from '../../utils/displayedShape';
 import { METRICS } from '../../utils/metrics';
 import { colors, spacing } from '../../utils/theme';
@@ -37,13 +38,15 @@ export function FaceSummary({ scan, showsScore }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const landmarks = useLandmarks(scan);
+  const isCompact = useIsCompact();
+  const emblemSize = isCompact ? 72 : 96;
   return (
     <Card isFlush>
       <ScanPhoto
         scan={scan}
         zoom={0.66}
         label={t('result.facePhotoLabel')}
-        style={styles.photo}
+        style={[styles.photo, isCompact && styles.compactPhoto]}
       >
         {mapping =>
           landmarks && (
@@ -55,18 +58,19 @@ export function FaceSummary({ scan, showsScore }) {
           )
         }
       </ScanPhoto>
-      <View style={styles.summary}>
+      <View style={[styles.summary, isCompact && styles.compactSummary]}>
         {showsScore ? (
           <ScoreRing
             value={scan.face.beautyScore}
             label={t('metrics.beautyScore')}
+            size={emblemSize}
           />
         ) : (
-          <FaceMesh height={92} color={colors.decoration} />
+          <FaceMesh height={emblemSize} color={colors.decoration} />
         )}
         <View style={styles.text}>
           <AppText variant='caption'>{formatDateTime(scan.capturedAt)}</AppText>
-          <AppText role='heading' variant='title'>
+          <AppText role='heading' variant={isCompact ? 'subtitle' : 'title'}>
             {showsScore ? t('result.scoreTitle') : t('result.shapeTitle')}
           </AppText>
           <ShapeChip face={scan.face} />
@@ -81,11 +85,13 @@ export function FaceSummary({ scan, showsScore }) {
 
 const styles = StyleSheet.create({
   photo: { width: '100%', aspectRatio: 1.16 },
+  compactPhoto: { aspectRatio: 1.24 },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
     padding: spacing.lg,
   },
+  compactSummary: { gap: spacing.md, padding: spacing.md },
   text: { flex: 1, gap: spacing.xs },
 });

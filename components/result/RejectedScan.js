@@ -67,6 +67,6 @@ export function RejectedScan({ scan }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  photo: { flexGrow: 1, minHeight: 140 },
-  text: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
+  photo: { flexGrow: 1, minHeight: 180 },
+  text: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
 });

@@ -26,7 +26,7 @@ function ComponentRow({ component: { name, value, weight, points } }) {
       </AppText>
       <AppText variant='caption'>
         {t('result.weightedValue', {
-          value: formatNumber(value),
+          value: formatNumber(value, 1),
           weight: formatPercent(100 * weight),
         })}
       </AppText>

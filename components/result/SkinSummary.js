@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useLandmarks } from '../../hooks/useCaptureFiles';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { PENDING_VALUE } from '../../i18n/formatters';
 import { SKIN_REGIONS } from '../../utils/face/skinRegions';
 import { createLoopPath } from '../../utils/faceOverlay';
@@ -63,6 +64,7 @@ export function SkinSummary({ scan }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const landmarks = useLandmarks(scan);
+  const headlineVariant = useIsCompact() ? 'subtitle' : 'title';
   return (
     <Card isFlush style={styles.card}>
       <ScanPhoto
@@ -77,7 +79,7 @@ export function SkinSummary({ scan }) {
       </ScanPhoto>
       <View style={styles.text}>
         <AppText variant='caption'>{formatDateTime(scan.capturedAt)}</AppText>
-        <AppText role='heading' variant='title'>
+        <AppText role='heading' variant={headlineVariant}>
           {getHeadline(t, scan.skin)}
         </AppText>
         <ToneScale tone={scan.skin?.tone} />
