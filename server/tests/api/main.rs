@@ -13,4 +13,5 @@ mod notes;
 mod operations;
 mod request_limits;
 mod scans;
+mod sessions;
 mod support;
