@@ -8,9 +8,14 @@ import {
   PHONE_METRO_PORT,
   PREVIEW_PORT,
 } from './addresses';
+import { seedCommunity } from './seed/seedCommunity';
 import { runCargo } from './stack/cargo';
-import { ensureDatabase, getDatabaseUrl } from './stack/database';
-import { startStack } from './stack/startStack';
+import {
+  ensureDatabase,
+  getDatabaseUrl,
+  queryDatabase,
+} from './stack/database';
+import { DEV_MEDIA_DIRECTORY, startStack } from './stack/startStack';
 
 const lanHost = process.env.LUMELA_HOST;
 const previewUrl = `http://localhost:${PREVIEW_PORT}`;
@@ -32,6 +37,21 @@ function startMetro(entryName, args) {
   );
 }
 
+/** A failure is reported and not thrown, because the stack works without posts. */
+async function seedEmptyFeed(stack) {
+  const posts = await queryDatabase(
+    stack.databaseUrl,
+    'SELECT FROM posts LIMIT 1'
+  );
+  if (posts.length > 0) {
+    return;
+  }
+  console.log('Seeding Stars, the moderation queue and Twin Finder.');
+  await seedCommunity(stack).catch(error =>
+    console.error(`The seed failed: ${error.message}`)
+  );
+}
+
 async function runDevelopmentStack() {
   const databaseUrl = getDatabaseUrl();
   await ensureDatabase(databaseUrl);
@@ -40,7 +60,7 @@ async function runDevelopmentStack() {
 
   const stack = await startStack({
     databaseUrl,
-    mediaDirectory: path.join(__dirname, '.data/media'),
+    mediaDirectory: DEV_MEDIA_DIRECTORY,
     apiPort: API_PORT,
     inboxPort: INBOX_PORT,
     lanHost,
@@ -51,6 +71,7 @@ async function runDevelopmentStack() {
       RUST_LOG: process.env.RUST_LOG ?? 'warn',
     },
   });
+  await seedEmptyFeed(stack);
   const bundlers = [
     startMetro('browser', ['--web', '--port', `${PREVIEW_PORT}`]),
     startMetro('phone', ['--dev-client', '--port', `${PHONE_METRO_PORT}`]),

@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { sendApiRequest } from './apiRequest';
@@ -11,6 +12,8 @@ import { startMailSink } from './mailSink';
 
 const SESSION_SECRET = 'lumela-development-session-secret-not-for-production';
 const LOOPBACK_HOST = '127.0.0.1';
+
+export const DEV_MEDIA_DIRECTORY = path.resolve(__dirname, '../.data/media');
 
 /**
  * Starts the real server with a mail sink, a Google stand-in and an inbox.
