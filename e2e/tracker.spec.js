@@ -1,6 +1,12 @@
 import { buildPhoto } from '../tests/support/photos';
 import { expect, test } from './support/fixtures';
 import { addHistory } from './support/history';
+import {
+  getButton,
+  getHeading,
+  openResult,
+  saveResult,
+} from './support/scanning';
 
 const toScores = scores => scores.map(beautyScore => ({ beautyScore }));
 const getRows = page => page.getByTestId('scan-row');
@@ -207,4 +213,52 @@ test('500 scans open with few rows mounted and no landmark file read', async ({
   await expect(getRows(page).first()).toBeVisible();
   expect(await getRows(page).count()).toBeLessThan(60);
   expect(await page.evaluate(() => globalThis.readPaths)).toEqual([]);
+});
+
+test('scenario 1: imported skin photos follow their capture dates', async ({
+  phone,
+}) => {
+  const { page } = phone;
+  const imports = [
+    ['astronaut', '2026-11-15T12:00:00'],
+    ['largeAstronaut', '2026-12-20T12:00:00'],
+    ['warmLight', '2026-10-03T12:00:00'],
+  ];
+  for (const [name, capturedAt] of imports) {
+    await openResult(phone, 'skin', name, { capturedAt });
+    await saveResult(phone);
+  }
+  const records = await phone.listRecords();
+  const [oldest, middle, latest] = ['2026-10', '2026-11', '2026-12'].map(
+    month => records.find(record => record.capturedAt.startsWith(month))
+  );
+
+  await phone.launch('/');
+  await expect(page.getByRole('button', { name: /Dec 20/ })).toContainText(
+    String(latest.skin.texture)
+  );
+
+  await phone.launch('/tracker');
+  await expect(getRows(page)).toHaveText([
+    /December 20/,
+    /November 15/,
+    /October 3/,
+  ]);
+  await expect(page.getByRole('slider')).toHaveAccessibleName(
+    /First: \d+, Oct 3.*Latest: \d+, Dec 20/
+  );
+
+  for (const [index, scan] of [latest, middle, oldest].entries()) {
+    await getRows(page).nth(index).click();
+    await expect(page).toHaveURL(`/scan/${scan.id}`);
+    await expect(getHeading(phone, 'result.titles.skin')).toBeVisible();
+    await getButton(phone, 'common.back').click();
+  }
+
+  await page.getByRole('checkbox', { name: /Dec 20/ }).click();
+  await page.getByRole('checkbox', { name: /Oct 3/ }).click();
+  await getButton(phone, 'tracker.compareSelected').click();
+  await expect(page.getByTestId('compare-texture')).toHaveAccessibleName(
+    new RegExp(`from ${oldest.skin.texture} to ${latest.skin.texture},`)
+  );
 });

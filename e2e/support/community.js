@@ -1,0 +1,58 @@
+import { createMember } from '../../dev/seed/members';
+
+/** Signs `phone` in to an existing session and launches it on `route`. */
+export async function launchAs(phone, { token, user }, route) {
+  await phone.launch();
+  await phone.page.evaluate(
+    session => globalThis.lumelaServices.session.begin(session),
+    { token, user }
+  );
+  await phone.launch(route);
+}
+
+/** Launches `phone` on `route` as a new member, and returns the session. */
+export async function launchAsMember(phone, stack, route, role) {
+  const session = await createMember(stack, 'Viewer', role);
+  await launchAs(phone, session, route);
+  return session;
+}
+
+/** Runs `openScreen`, and waits until the server has accepted the phone's socket. */
+export async function openWithSocket({ context, page }, openScreen) {
+  await context.addInitScript(() => {
+    globalThis.WebSocket = class extends WebSocket {
+      constructor(...args) {
+        super(...args);
+        this.addEventListener('open', () => (globalThis.isSocketOpen = true));
+      }
+    };
+  });
+  await openScreen();
+  await page.waitForFunction(() => globalThis.isSocketOpen);
+}
+
+/** Ticks the consent `consentKey` and the age confirmation. */
+export async function giveConsent({ page, t }, consentKey) {
+  for (const key of [consentKey, 'community.isAdult']) {
+    await page.getByRole('checkbox', { name: t(key) }).click();
+  }
+}
+
+export const getPostCards = ({ page }) => page.getByTestId('post-card');
+
+/** Opens the menu of the feed's post by `name`. */
+export function openPostMenu({ page, t }, name) {
+  return page
+    .getByRole('button', { name: t('stars.optionsLabel', { name }) })
+    .click();
+}
+
+/** Reports the feed's post by `name` as offensive. */
+export async function reportPost(phone, name) {
+  await openPostMenu(phone, name);
+  for (const key of ['report.action', 'report.reasons.offensive']) {
+    await phone.page
+      .getByRole('button', { name: phone.t(key), exact: true })
+      .click();
+  }
+}
