@@ -44,9 +44,12 @@ export function useSignInNavigation() {
     else router.dismissTo(storedHref ?? '/');
   }
 
-  return {
-    returnTo: requestedHref ?? originHref ?? storedHref,
-    close,
-    finish: () => (requestedHref ? router.dismissTo(requestedHref) : close()),
-  };
+  function finish() {
+    // A link replaces the route's parameters, `returnTo` included.
+    const href = params.token || params.idToken ? storedHref : requestedHref;
+    if (href && href !== originHref) router.dismissTo(href);
+    else close();
+  }
+
+  return { returnTo: requestedHref ?? originHref ?? storedHref, close, finish };
 }

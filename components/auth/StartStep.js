@@ -41,6 +41,7 @@ export function StartStep({ flow: { returnTo, close } }) {
         isLeftToRight
         label={t('auth.start.emailLabel')}
         hint={t('auth.start.emailHint')}
+        placeholder='name@example.com'
         inputMode='email'
         autoComplete='email'
         autoCapitalize='none'

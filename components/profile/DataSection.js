@@ -76,6 +76,7 @@ export function DataSection() {
               isDestructive: true,
             }}
             action={sessionClosure.deleteAccount}
+            onSuccess={() => showToast(t('profile.deleteAccount.pendingTitle'))}
           />
         )}
       </ListGroup>

@@ -45,17 +45,17 @@ export function ExportOptions({ error, start }) {
       ) : (
         <ErrorNotice error={error} />
       )}
-      <Button
-        label={t('export.start')}
-        onPress={() => start({ includesServer: isSignedIn })}
-      />
       {isServerMissing && (
         <Button
-          variant='outlined'
           label={t('export.startPhoneOnly')}
           onPress={() => start({ includesServer: false })}
         />
       )}
+      <Button
+        variant={isServerMissing ? 'outlined' : 'primary'}
+        label={isServerMissing ? t('export.retry') : t('export.start')}
+        onPress={() => start({ includesServer: isSignedIn })}
+      />
     </StepLayout>
   );
 }
