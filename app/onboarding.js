@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 
 import { Button } from '../components/Button';
@@ -11,6 +11,7 @@ import { SlideDots } from '../components/onboarding/SlideDots';
 import { createSlides } from '../components/onboarding/slides';
 import { Screen } from '../components/Screen';
 import { useOnboarding } from '../hooks/useOnboarding';
+import { sizes } from '../utils/theme';
 
 /** Leaves taps and vertical drags to the slide's content. */
 const configurePanGesture = gesture => gesture.activeOffsetX([-10, 10]);
@@ -18,6 +19,8 @@ const configurePanGesture = gesture => gesture.activeOffsetX([-10, 10]);
 export default function OnboardingScreen() {
   const { t } = useTranslation();
   const onboarding = useOnboarding();
+  // With a known width, Next works before the carousel's first layout.
+  const width = Math.min(useWindowDimensions().width, sizes.maxContentWidth);
   const carouselRef = useRef(null);
   const slides = createSlides(t);
   const lastIndex = slides.length - 1;
@@ -60,6 +63,8 @@ export default function OnboardingScreen() {
       }
     >
       <Carousel
+        // A resize leaves the carousel's current item stale, so it remounts.
+        key={width}
         ref={carouselRef}
         data={slides}
         loop={false}
@@ -67,7 +72,7 @@ export default function OnboardingScreen() {
         renderItem={renderSlide}
         onSnapToItem={onboarding.setSlideIndex}
         onConfigurePanGesture={configurePanGesture}
-        style={styles.carousel}
+        style={[styles.carousel, { width }]}
       />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { getDisplayedShape } from '../../utils/displayedShape';
 import { colors, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -12,15 +13,10 @@ import { Divider } from '../Divider';
 import { Icon } from '../Icon';
 import { ScoreRing } from '../ScoreRing';
 
-const MIN_SHAPE_CONFIDENCE = 0.5;
-
-function describeScan(scan, day, t) {
-  if (scan.face) {
-    const { faceShape, shapeConfidence } = scan.face;
-    const shape = shapeConfidence < MIN_SHAPE_CONFIDENCE ? 'mixed' : faceShape;
-    return t(`home.faceCaptions.${shape}`, { day });
-  }
-  return t('home.skinCaption', { day });
+function describeScan({ face }, day, t) {
+  return face
+    ? t(`home.faceCaptions.${getDisplayedShape(face)}`, { day })
+    : t('home.skinCaption', { day });
 }
 
 function StatusChip({ value, change }) {

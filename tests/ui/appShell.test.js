@@ -46,8 +46,8 @@ async function renderHome() {
 }
 
 async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await act(async () => {});
 }
 
 /** Opens a dialog, and returns a mock that receives its result. */
@@ -57,7 +57,8 @@ function openDialog(show, dialog) {
   return onResult;
 }
 
-afterEach(() => jest.restoreAllMocks());
+// `renderRouter` enables fake timers.
+afterEach(() => jest.useRealTimers());
 
 test('a fresh install opens Onboarding', async () => {
   await renderShell();
@@ -66,12 +67,13 @@ test('a fresh install opens Onboarding', async () => {
 });
 
 test('Retry recovers from a failed storage read at startup', async () => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const errorLog = jest.spyOn(console, 'error').mockImplementation(() => {});
   await renderShell(async services => {
     await acceptDisclaimer(services);
     jest.spyOn(services, 'load').mockRejectedValueOnce(new Error('I/O error'));
   });
   await pressButton('Retry');
+  errorLog.mockRestore();
   expect(await screen.findByText(HOME_TEXT)).toBeOnTheScreen();
 });
 
