@@ -5,6 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import { createFaceAdapters } from '../dev/node/createFaceAdapters';
 import { requestAnalysis } from '../services/analysisApi';
 import { createApiClient } from '../services/apiClient';
+import { isTransientError } from '../services/apiError';
 import { createFaceAnalyzer } from '../services/faceAnalyzer';
 import { PhotoRejectedError } from '../utils/face/photoRejection';
 
@@ -20,15 +21,18 @@ function createGuestApiClient(apiUrl) {
   });
 }
 
-/** Waits as long as a 429 or 503 asks, since a batch outruns the rate limit. */
+/**
+ * A batch outruns the rate limit, and pauses long enough for the server to
+ * close an idle connection just as the next request uses it.
+ */
 async function requestWithRetries(api, input) {
   for (let attempt = 1; ; attempt++) {
     try {
       return await requestAnalysis(api, input);
     } catch (error) {
-      if (!error.retryAfterSeconds || attempt === MAX_ATTEMPT_COUNT)
+      if (!isTransientError(error) || attempt === MAX_ATTEMPT_COUNT)
         throw error;
-      await sleep(1000 * error.retryAfterSeconds);
+      await sleep(1000 * (error.retryAfterSeconds ?? 1));
     }
   }
 }

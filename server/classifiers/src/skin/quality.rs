@@ -13,6 +13,7 @@ use crate::error::Rejection;
 const MIN_CHROMA: f32 = 0.05;
 const MAX_CLIPPED_FRACTION: f32 = 0.25;
 const MAX_FRAME_EVIDENCE: f32 = -0.15;
+const MAX_CHEEK_LINE_FRACTION: f32 = 0.85;
 const MIN_LIGHT_LEVEL: f32 = -2.4;
 const MIN_SCLERA_WHITENESS: f32 = 0.08;
 const MAX_SIDE_LIGHT_STOPS: f32 = 0.8;
@@ -24,9 +25,12 @@ pub(super) struct Quality {
     chroma: f32,
     clipped_fraction: f32,
     frame_evidence: f32,
+    /// Near 1 when hair or fabric covers the cheeks.
+    cheek_line_fraction: f32,
     /// Log green of the sclera, so that deep skin does not count as underexposure.
     light_level: f32,
-    /// How much bluer the sclera is than the skin, as a log ratio. A closed lid gives 0.
+    /// How much bluer the sclera is than the skin, as a log ratio. A closed lid gives 0, and a
+    /// blue mask over the cheeks a negative value.
     sclera_whiteness: f32,
     side_light_stops: f32,
     /// Log ratio of fine to coarse detail around the eyes: focus, whatever the skin's texture.
@@ -46,6 +50,9 @@ impl Quality {
             chroma: compute_mean(&chroma.select(&skin)),
             clipped_fraction: 1.0 - skin.exclude(&face.clipped).get_coverage(&skin),
             frame_evidence: measure_frame_evidence(face, lighting),
+            cheek_line_fraction: regions
+                .cheek_lines
+                .get_coverage(&cheeks[0].unite(cheeks[1])),
             light_level: lighting.sclera[1],
             sclera_whiteness: red - blue,
             side_light_stops: (right - left).abs() / LN_2,
@@ -67,10 +74,18 @@ impl Quality {
                 Rejection::GlassesDetected,
             ),
             (
+                self.cheek_line_fraction > MAX_CHEEK_LINE_FRACTION,
+                Rejection::SkinNotVisible,
+            ),
+            (
                 self.side_light_stops > MAX_SIDE_LIGHT_STOPS,
                 Rejection::LightUneven,
             ),
             (self.sharpness < MIN_SHARPNESS, Rejection::PhotoBlurred),
+            (
+                self.sclera_whiteness < -MIN_SCLERA_WHITENESS,
+                Rejection::SkinNotVisible,
+            ),
             (
                 self.sclera_whiteness < MIN_SCLERA_WHITENESS,
                 Rejection::EyesNotVisible,

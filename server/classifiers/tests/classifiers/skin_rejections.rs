@@ -91,6 +91,25 @@ fn a_covered_cheek_is_refused() {
 }
 
 #[test]
+fn a_surgical_mask_is_not_skin() {
+    let portrait = Portrait::load_light();
+    let edge_y = portrait.get_point(230)[1];
+    let masked = portrait.paint([0.2, 0.35, 0.5], |[_, y]| y > edge_y);
+    assert_eq!(masked.analyze(), Err(Rejection::SkinNotVisible));
+}
+
+#[test]
+fn a_striped_scarf_is_not_skin() {
+    let portrait = Portrait::load_light();
+    let edge_y = portrait.get_point(230)[1];
+    let covered = portrait.edit(|[x, y], color| match y > edge_y {
+        true => [0.45, 0.3, 0.2].map(|value| value * (1.0 + 0.3 * (x / 3.0).sin())),
+        false => color,
+    });
+    assert_eq!(covered.analyze(), Err(Rejection::SkinNotVisible));
+}
+
+#[test]
 fn eyes_with_the_colour_of_the_skin_are_refused() {
     let portrait = Portrait::load_light();
     let closed = portrait.edit(|point, color| match portrait.is_in_eye(point) {
