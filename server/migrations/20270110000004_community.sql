@@ -35,8 +35,9 @@ CREATE TABLE posts (
     CHECK (NOT (is_hidden_by_moderator AND status = 'visible'))
 );
 CREATE INDEX posts_new ON posts (sequence_number) WHERE status = 'visible';
-CREATE INDEX posts_top ON posts (like_count, sequence_number) WHERE status = 'visible' AND is_recent;
-CREATE INDEX posts_recent ON posts (created_at) WHERE is_recent;
+-- The sweep reads this index too. Given one that starts with created_at, the planner would rank by
+-- sorting the whole week.
+CREATE INDEX posts_top ON posts (like_count, sequence_number, created_at) WHERE is_recent;
 CREATE INDEX posts_queued ON posts (sequence_number) WHERE is_queued;
 CREATE TRIGGER track_image_key AFTER INSERT OR DELETE OR UPDATE OF image_key ON posts
     FOR EACH ROW EXECUTE FUNCTION track_media_reference('image_key');

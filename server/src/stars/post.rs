@@ -53,6 +53,8 @@ pub struct Post {
 }
 
 /// Selects the posts that `$clauses` name, for the viewer in parameter `$1`.
+///
+/// `liked_by_me` avoids `EXISTS`, for which the planner would hash all of the viewer's likes.
 macro_rules! query_posts {
     ($clauses:literal, $($argument:expr),+ $(,)?) => {
         sqlx::query_as!(
@@ -61,7 +63,7 @@ macro_rules! query_posts {
                 (SELECT display_name FROM users WHERE id = author_id) AS "author_display_name!",
                 CASE WHEN author_id = $1 THEN scan_id END AS scan_id,
                 image_key, thumbnail_key, beauty_score, face_shape AS "face_shape: FaceShape", like_count,
-                EXISTS (SELECT FROM likes WHERE post_id = posts.id AND user_id = $1) AS "liked_by_me!",
+                (SELECT true FROM likes WHERE post_id = posts.id AND user_id = $1) IS NOT NULL AS "liked_by_me!",
                 author_id = $1 AS "is_mine!", status AS "status: PostStatus", is_hidden_by_moderator,
                 created_at AS "created_at: Timestamp", sequence_number, now() AS "read_at!"
             FROM posts "# + $clauses,
@@ -69,6 +71,10 @@ macro_rules! query_posts {
         )
     };
 }
+
+// The feeds state their limit as a literal, because PostgreSQL replans a query whose limit is a
+// parameter on every execution.
+const _: () = assert!(QUERY_LIMIT == 21);
 
 pub fn build_not_found_error() -> ApiError {
     ApiError::new(ErrorCode::NotFound, "no available post has this id")
@@ -98,33 +104,32 @@ pub(super) async fn list_new_posts(
     query_posts!(
         "WHERE status = 'visible' AND sequence_number < $2
             AND author_id NOT IN (SELECT user_id FROM excluded_users WHERE viewer_id = $1)
-        ORDER BY sequence_number DESC LIMIT $3",
+        ORDER BY sequence_number DESC LIMIT 21",
         viewer_id,
         before_sequence_number,
-        QUERY_LIMIT,
     )
     .fetch_all(pool)
     .await
 }
 
 /// A post that lost a like since the first page is omitted, because it can have moved from an
-/// earlier page to this one.
+/// earlier page to this one. The age condition is deliberately not indexable: the planner would
+/// otherwise count it twice with `is_recent`, expect almost no rows and sort them.
 pub(super) async fn list_top_posts(
     pool: &PgPool,
     viewer_id: Uuid,
     cursor: Option<Cursor>,
 ) -> sqlx::Result<Vec<Post>> {
     query_posts!(
-        "WHERE status = 'visible' AND is_recent AND created_at > now() - interval '7 days'
+        "WHERE status = 'visible' AND is_recent AND now() - created_at < interval '7 days'
             AND (like_count, sequence_number) < ($2, $3)
             AND last_unliked_at < coalesce($4::timestamptz, 'infinity')
             AND author_id NOT IN (SELECT user_id FROM excluded_users WHERE viewer_id = $1)
-        ORDER BY like_count DESC, sequence_number DESC LIMIT $5",
+        ORDER BY like_count DESC, sequence_number DESC LIMIT 21",
         viewer_id,
         cursor.map_or(i32::MAX, |cursor| cursor.like_count),
         cursor.map_or(i64::MAX, |cursor| cursor.sequence_number),
         cursor.map(|cursor| cursor.started_at),
-        QUERY_LIMIT,
     )
     .fetch_all(pool)
     .await

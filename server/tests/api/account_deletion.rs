@@ -8,7 +8,11 @@ use crate::support::{Mail, Reply, TestApp, TestUser};
 /// Creates a user with a row in every table that can refer to one.
 async fn create_user_with_data(app: &TestApp) -> TestUser {
     let user = app.create_user().await;
-    user.create_scan().await;
+    let scan = user.create_scan().await;
+    user.put_twin_profile(&scan, 0.0).await.assert_status(200);
+    user.like(&user.create_post().await)
+        .await
+        .assert_status(200);
     user.upload_photo().await;
     user.client
         .delete(&format!("/scans/{}", Uuid::new_v4()))

@@ -5,6 +5,7 @@ use std::collections::BTreeSet;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
+use crate::support::community::{build_consent, build_embedding, get_text};
 use crate::support::fixtures::{CAPTURED_AT, build_mood, build_note, encode_jpeg, replace_field};
 use crate::support::{Client, Reply, TestApp, TestUser};
 
@@ -37,6 +38,8 @@ struct Owner {
     scan: Value,
     upload_key: String,
     note_id: String,
+    visible_post: Value,
+    private_post: Value,
 }
 
 impl Owner {
@@ -52,8 +55,14 @@ impl Owner {
             .put("/moods/2026-03-01", &build_mood("calm", CAPTURED_AT))
             .await
             .assert_status(204);
+        let private_post = user.create_post().await;
+        user.make_private(&private_post).await;
+        let scan = user.create_scan().await;
+        user.put_twin_profile(&scan, 0.0).await.assert_status(200);
         Self {
-            scan: user.create_scan().await,
+            visible_post: user.share(&scan["id"]).await.assert_status(201).json(),
+            private_post,
+            scan,
             upload_key: user.upload_photo().await,
             note_id,
             user,
@@ -74,6 +83,11 @@ impl Owner {
         let scan_id = self.scan["id"].as_str().unwrap();
         let photo_key = self.scan["photoKey"].as_str().unwrap();
         let scan_with_upload = replace_field(&self.scan, "/photoKey", json!(self.upload_key));
+        let user_id = self.user.id.to_string();
+        let post_id = get_text(&self.visible_post, "id");
+        let private_id = get_text(&self.private_post, "id");
+        let share = json!({ "scanId": scan_id, "embedding": build_embedding(0.0), "consent": build_consent() });
+        let report = json!({ "reason": "other" });
         let moods = json!({ "moods": [{ "date": "2026-03-01", "capturedAt": later }] });
         [
             ("POST /auth/sign-out", "", Value::Null, 204),
@@ -114,6 +128,25 @@ impl Owner {
                 json!({ "ids": [self.note_id] }),
                 204,
             ),
+            ("GET /stars", "", Value::Null, 200),
+            ("POST /stars", "", share.clone(), 404),
+            ("GET /stars/{id}", private_id, Value::Null, 404),
+            ("DELETE /stars/{id}", post_id, Value::Null, 404),
+            ("POST /stars/{id}/like", private_id, Value::Null, 404),
+            ("DELETE /stars/{id}/like", post_id, Value::Null, 200),
+            ("POST /stars/{id}/report", post_id, report, 204),
+            ("GET /me/posts", "", Value::Null, 200),
+            ("GET /moderation", "", Value::Null, 403),
+            ("POST /moderation/{id}/hide", post_id, Value::Null, 403),
+            ("POST /moderation/{id}/dismiss", post_id, Value::Null, 403),
+            ("GET /me/blocks", "", Value::Null, 200),
+            ("PUT /me/blocks/{id}", &user_id, Value::Null, 204),
+            ("DELETE /me/blocks/{id}", &user_id, Value::Null, 204),
+            ("PUT /me/twin-profile", "", share, 404),
+            ("DELETE /me/twin-profile", "", Value::Null, 200),
+            ("GET /twins", "", Value::Null, 409),
+            // The request is authenticated, but is not a WebSocket handshake.
+            ("GET /live", "", Value::Null, 400),
         ]
         .into_iter()
         .map(|(route, parameter, body, other_user_status)| Case {

@@ -4,6 +4,7 @@ mod account;
 mod account_deletion;
 mod analysis;
 mod authorization;
+mod community;
 mod email_sign_in;
 mod google_sign_in;
 mod localization;

@@ -37,6 +37,10 @@ impl Client {
             .http
             .request(method, format!("{}{path}", self.base_url));
         match &self.token {
+            Some(token) if path == "/live" => request.header(
+                "sec-websocket-protocol",
+                format!("lumela.v1, bearer.{token}"),
+            ),
             Some(token) => request.bearer_auth(token),
             None => request,
         }

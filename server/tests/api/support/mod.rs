@@ -1,11 +1,13 @@
 //! Runs the real server binary against its own database, media directory and SMTP sink.
 
 mod client;
+pub mod community;
 mod database;
 pub mod fixtures;
 pub mod google;
 mod mail;
 mod process;
+pub mod socket;
 
 use std::collections::HashMap;
 use std::path::PathBuf;

@@ -1,0 +1,8 @@
+mod blocks;
+mod deletion;
+mod feed;
+mod likes;
+mod live;
+mod moderation;
+mod sharing;
+mod twins;
