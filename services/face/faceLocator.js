@@ -1,7 +1,6 @@
 import {
   getDetectionRegion,
   getLandmarkRegion,
-  getLetterboxRegion,
   LANDMARK_CROP_SCALE,
 } from '../../utils/face/cropRegions';
 import {
@@ -20,10 +19,7 @@ import {
 } from '../../utils/face/landmarkDecoding';
 import { averageWithMirror } from '../../utils/face/mirrorAverage';
 import { PhotoRejectedError } from '../../utils/face/photoRejection';
-import {
-  getTileRegions,
-  getZoomedOutRegion,
-} from '../../utils/face/searchRegions';
+import { getTileRegions, getZoomRegions } from '../../utils/face/searchRegions';
 
 /** An ear can reach a presence logit of about 0, and a clear face exceeds 10. */
 const MIN_SECOND_FACE_LOGIT = 4;
@@ -83,9 +79,10 @@ export function createFaceLocator({ readRegion, runModel }) {
   /** Stops searching once it has found two faces. */
   async function findFaces(image) {
     const size = [image.width(), image.height()];
-    let faces = await addFaces([], image, getLetterboxRegion(...size));
-    if (faces.length === 0) {
-      faces = await addFaces(faces, image, getZoomedOutRegion(...size));
+    let faces = [];
+    for (const region of getZoomRegions(...size)) {
+      if (faces.length > 0) break;
+      faces = await addFaces(faces, image, region);
     }
     for (const tile of getTileRegions(...size)) {
       if (faces.length > 1) break;

@@ -2,17 +2,20 @@
 // regions bring smaller and larger faces into that range.
 import { getLetterboxRegion } from './cropRegions';
 
-const ZOOM_OUT_FACTOR = 1.8;
+const ZOOM_FACTORS = [1, 1.8, 2.6];
 /** Above this ratio of short to long side, a short-side tile magnifies too little. */
 const MAX_TILE_ASPECT_RATIO = 0.85;
 const SQUARE_IMAGE_TILE_FRACTION = 0.65;
 /** A face narrower than this fraction of a tile lies whole in one of the tiles. */
 const MIN_TILE_OVERLAP = 0.2;
 
-/** @returns {import('./cropRegions').Region} The image with a wide margin. */
-export function getZoomedOutRegion(width, height) {
+/** @returns {import('./cropRegions').Region[]} The image with ever wider margins. */
+export function getZoomRegions(width, height) {
   const region = getLetterboxRegion(width, height);
-  return { ...region, side: ZOOM_OUT_FACTOR * region.side };
+  return ZOOM_FACTORS.map(factor => ({
+    ...region,
+    side: factor * region.side,
+  }));
 }
 
 /** The centres of evenly spaced tiles that cover `length`. */
