@@ -131,5 +131,5 @@ const styles = StyleSheet.create({
   emptyCell: { flex: 1 },
   skeletonRow: { flexDirection: 'row' },
   skeletonCard: { flex: 1, aspectRatio: 0.65 },
-  newPosts: { position: 'absolute', top: 136, alignSelf: 'center' },
+  newPosts: { position: 'absolute', top: 196, alignSelf: 'center' },
 });
