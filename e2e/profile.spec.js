@@ -52,9 +52,13 @@ test('acceptance 12: after deleting the account, the same address gets an empty 
   await phone.launch('/sign-in');
   await signInByEmail(phone, stack, MAYA);
   await expect(page.getByText('Hello, Maya')).toBeVisible();
-  await addFaceScan(phone);
+  const scan = await addFaceScan(phone);
   await addNote(phone, 'Started a new moisturiser', 1);
   await syncPhone(phone);
+  await stack.request('POST', '/stars', {
+    token: (await getSession(phone)).token,
+    body: { scanId: scan.id, consent: { isGiven: true, isAdult: true } },
+  });
 
   await deleteAccount(phone);
   await expect(page.getByText('Your account is deleted')).toBeVisible();
@@ -71,6 +75,8 @@ test('acceptance 12: after deleting the account, the same address gets an empty 
     notes: [],
     mediaKeys: [],
   });
+  const feed = await stack.request('GET', '/stars?sort=new', { token });
+  expect(feed.posts).toEqual([]);
 });
 
 test('scenario 8: a lost deletion reply still erases the phone, and the other phone offers both choices', async ({
