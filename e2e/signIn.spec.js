@@ -1,4 +1,3 @@
-import { buildPhoto } from '../tests/support/photos';
 import {
   addFaceScan,
   confirmRow,
@@ -16,6 +15,7 @@ import {
   typeCode,
 } from './support/account';
 import { expect, test } from './support/fixtures';
+import { getButton, scanPhoto } from './support/scanning';
 
 async function openSignInFromProfile(phone) {
   await phone.launch('/profile');
@@ -37,11 +37,8 @@ test('acceptance 3: a signed-in user’s first saved scan is in the Tracker and 
   await expect(page.getByText('Take your first scan')).toBeVisible();
 
   await phone.launch('/capture?kind=face');
-  await phone.pickPhoto(
-    page.getByRole('button', { name: 'Choose photo' }),
-    await buildPhoto('astronaut')
-  );
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await scanPhoto(phone, 'astronaut');
+  await getButton(phone, 'common.save').click();
   await expect(page.getByText('Saved to your Tracker')).toBeVisible();
   const [scan] = await phone.listRecords();
 

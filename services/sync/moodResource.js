@@ -1,7 +1,9 @@
-import { compareNewestFirst } from '../records/recordFilters';
+import { compareNewestFirst, isSyncable } from '../records/recordFilters';
 
-const isSavedMood = record => record.kind === 'mood' && record.saved;
+const isSyncableMood = record => record.kind === 'mood' && isSyncable(record);
 const isSynced = record => record.syncStatus === 'synced';
+/** A mood without a result never replaced its day's mood on the server. */
+const hasResult = mood => mood.analysisStatus === 'complete';
 
 /**
  * Moods. The server keys them by date and the phone by UUID, so changes are
@@ -11,7 +13,7 @@ const isSynced = record => record.syncStatus === 'synced';
  * @returns {import('./syncRun').Resource}
  */
 export function createMoodResource({ createId, records }) {
-  const listMoods = run => run.listRecords().filter(isSavedMood);
+  const listMoods = run => run.listRecords().filter(isSyncableMood);
 
   async function upload(run, { date, mood, capturedAt, analysisVersion }) {
     await run.request('PUT', '/moods/{date}', {
@@ -52,6 +54,7 @@ export function createMoodResource({ createId, records }) {
     const isDeletedHere = moodsOfDay.some(
       mood =>
         mood.syncStatus === 'deleting' &&
+        hasResult(mood) &&
         Date.parse(mood.capturedAt) >= remoteTime
     );
     const shouldRestore =
@@ -96,9 +99,11 @@ export function createMoodResource({ createId, records }) {
 
   return {
     path: '/moods',
-    includes: isSavedMood,
+    includes: isSyncableMood,
     createDeletionBody: moods => ({
-      moods: moods.map(({ date, capturedAt }) => ({ date, capturedAt })),
+      moods: moods
+        .filter(hasResult)
+        .map(({ date, capturedAt }) => ({ date, capturedAt })),
     }),
     upload,
     applyChanges: (run, changes) =>

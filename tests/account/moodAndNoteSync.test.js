@@ -78,6 +78,18 @@ describe('moods', () => {
     expect(listCaptureTimes(phone)).toEqual([]);
   });
 
+  test('deleting a refused replacement keeps the earlier mood of that day', async () => {
+    await addMood(phone, MORNING);
+    await syncInOrder(phone);
+    const refusal = { analysisStatus: 'rejected', mood: null };
+    const { id } = await addMood(phone, EVENING, refusal);
+    await phone.records.deleteMany([id]);
+
+    await syncInOrder(phone);
+
+    expect(listCaptureTimes(phone)).toEqual([MORNING]);
+  });
+
   test('a deletion spares a later mood of that day', async () => {
     const { id } = await addMood(phone, MORNING);
     await addMood(otherPhone, EVENING);
