@@ -53,7 +53,6 @@ export function useLipCamera() {
     ...camera,
     isActive: isFocused && isForeground,
     reportError,
-    openSettings: lipCamera.openSettings,
     retry() {
       setCamera(LOADING);
       prepareCamera({ canPrompt: true });

@@ -20,7 +20,6 @@ import { createModelRunner } from './face/modelRunner';
  *   Checks the permission, finds the front camera and loads the models.
  * @property {import('react').ComponentType<LipCameraViewProps>} View The
  *   mirrored preview, which covers its parent.
- * @property {() => Promise<void>} openSettings
  *
  * @typedef {object} LipCameraViewProps
  * @property {import('react').Ref<{takePhoto: () => Promise<Uint8Array>}>} ref

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useServices } from '../../stores/servicesContext';
 import { EmptyState } from '../EmptyState';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
@@ -14,8 +16,12 @@ import { ScreenHeader } from '../ScreenHeader';
  */
 export function CameraProblemScreen({ camera, isOpeningPhoto, onChoosePhoto }) {
   const { t } = useTranslation();
+  const openSettings = useAsyncAction(
+    useServices().adapters.camera.openSettings,
+    t('capture.settingsFailed')
+  );
   const secondaryActions = {
-    denied: { label: t('lipstick.openSettings'), onPress: camera.openSettings },
+    denied: { label: t('lipstick.openSettings'), onPress: openSettings.run },
     failed: { label: t('common.retry'), onPress: camera.retry },
   };
   return (

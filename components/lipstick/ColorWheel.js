@@ -7,7 +7,6 @@ import ColorPicker, { BrightnessSlider, Panel3 } from 'reanimated-color-picker';
 import { colors, radii, sizes, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { LeftToRightView } from '../LeftToRightView';
 
 const ICON_COLORS = [
   ...['#D0232B', '#E8853A', '#D9B648', '#6FB070'],
@@ -57,33 +56,33 @@ export function ColorWheel({ size, hexColor, onPreview, onChange }) {
   // The picker animates its thumbs to every new `value`, against the drag.
   const [initialColor] = useState(hexColor);
   return (
-    <LeftToRightView>
-      <ColorPicker
-        boundedThumb
-        value={initialColor}
-        thumbShape='ring'
-        thumbSize={sizes.touchTarget}
-        sliderThickness={sizes.touchTarget}
-        onChangeJS={({ hex }) => onPreview(hex)}
-        onCompleteJS={({ hex }) => onChange(hex)}
-        style={styles.picker}
-      >
-        <Panel3
-          thumbSize={WHEEL_THUMB_SIZE}
-          accessibilityLabel={t('lipstick.colorWheel')}
-          style={{ width: size, height: size }}
+    <ColorPicker
+      boundedThumb
+      value={initialColor}
+      thumbShape='ring'
+      thumbSize={sizes.touchTarget}
+      sliderThickness={sizes.touchTarget}
+      onChangeJS={({ hex }) => onPreview(hex)}
+      onCompleteJS={({ hex }) => onChange(hex)}
+      style={styles.picker}
+    >
+      <Panel3
+        thumbSize={WHEEL_THUMB_SIZE}
+        accessibilityLabel={t('lipstick.colorWheel')}
+        style={{ width: size, height: size }}
+      />
+      <View style={styles.brightness}>
+        <AppText variant='label'>{t('lipstick.brightness')}</AppText>
+        <BrightnessSlider
+          adaptSpectrum
+          accessibilityLabel={t('lipstick.brightness')}
+          style={styles.slider}
         />
-        <View style={styles.brightness}>
-          <AppText variant='label'>{t('lipstick.brightness')}</AppText>
-          <BrightnessSlider
-            adaptSpectrum
-            accessibilityLabel={t('lipstick.brightness')}
-            style={styles.slider}
-          />
-          <AppText variant='caption'>{hexColor.toUpperCase()}</AppText>
-        </View>
-      </ColorPicker>
-    </LeftToRightView>
+        <AppText variant='caption' style={styles.hexCode}>
+          {hexColor.toUpperCase()}
+        </AppText>
+      </View>
+    </ColorPicker>
   );
 }
 
@@ -96,5 +95,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
   },
   brightness: { flex: 1, gap: spacing.sm },
+  hexCode: { alignSelf: 'flex-start', writingDirection: 'ltr' },
   slider: { borderRadius: radii.pill },
 });

@@ -6,6 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { OPACITY_RANGE } from '../../utils/lipstick/lipLook';
 import { colors, sizes, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
+import { LeftToRightView } from '../LeftToRightView';
 
 /** @param {{opacity: number, onChange: (opacity: number) => void}} props In percent. */
 export function OpacitySlider({ opacity, onChange }) {
@@ -14,20 +15,22 @@ export function OpacitySlider({ opacity, onChange }) {
   return (
     <View style={styles.row}>
       <AppText variant='label'>{t('lipstick.opacity')}</AppText>
-      <Slider
-        tapToSeek
-        aria-label={t('lipstick.opacity')}
-        aria-valuetext={percentage}
-        minimumValue={OPACITY_RANGE.min}
-        maximumValue={OPACITY_RANGE.max}
-        step={OPACITY_RANGE.step}
-        value={opacity}
-        onValueChange={value => onChange(Math.round(value))}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.inputBorder}
-        thumbTintColor={colors.primary}
-        style={styles.slider}
-      />
+      <LeftToRightView style={styles.track}>
+        <Slider
+          tapToSeek
+          aria-label={t('lipstick.opacity')}
+          aria-valuetext={percentage}
+          minimumValue={OPACITY_RANGE.min}
+          maximumValue={OPACITY_RANGE.max}
+          step={OPACITY_RANGE.step}
+          value={opacity}
+          onValueChange={value => onChange(Math.round(value))}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.inputBorder}
+          thumbTintColor={colors.primary}
+          style={styles.slider}
+        />
+      </LeftToRightView>
       <AppText variant='label' align='center' style={styles.value}>
         {percentage}
       </AppText>
@@ -42,6 +45,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
   },
-  slider: { flex: 1, height: sizes.touchTarget },
+  track: { flex: 1 },
+  slider: { height: sizes.touchTarget },
   value: { minWidth: 44, fontVariant: ['tabular-nums'] },
 });

@@ -105,8 +105,6 @@ function WebcamView({ ref, source, isActive, onLips, onError }) {
 export const lipCamera = {
   prepare,
   View: WebcamView,
-  openSettings: async () =>
-    globalThis.alert('Allow the camera in this browser’s site settings.'),
 };
 
 const videoStyle = {

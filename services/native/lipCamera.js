@@ -1,5 +1,4 @@
 import { File } from 'expo-file-system';
-import { openSettings } from 'expo-linking';
 import { useImperativeHandle, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -86,4 +85,4 @@ function LipCameraView({ ref, source, isActive, onLips, onError }) {
 }
 
 /** @type {import('../lipstick').LipCamera} */
-export const lipCamera = { prepare, View: LipCameraView, openSettings };
+export const lipCamera = { prepare, View: LipCameraView };
