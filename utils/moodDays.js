@@ -66,6 +66,18 @@ export function getRecentMoodDays(moods, today) {
 }
 
 /**
+ * Returns the date that Today's Mood opens on: today, unless the latest capture
+ * is dated later, as after midnight or a flight west.
+ *
+ * @param {Mood[]} moods
+ * @param {string} todayDate
+ */
+export function getCurrentMoodDate(moods, todayDate) {
+  const currentMoods = moods.filter(mood => mood.date >= todayDate);
+  return currentMoods.sort(compareOldestFirst).at(-1)?.date ?? todayDate;
+}
+
+/**
  * Returns the moods for which their owner has a later, complete capture on the
  * same date.
  *

@@ -6,7 +6,11 @@ import { useDeleteRecords } from '../../hooks/useResultActions';
 import { useSavedMoods } from '../../hooks/useSavedMoods';
 import { useToday } from '../../hooks/useToday';
 import { formatCalendarDate } from '../../utils/calendarDate';
-import { getMoodDay, getRecentMoodDays } from '../../utils/moodDays';
+import {
+  getCurrentMoodDate,
+  getMoodDay,
+  getRecentMoodDays,
+} from '../../utils/moodDays';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { PendingNotice } from '../result/PendingNotice';
@@ -40,9 +44,9 @@ export function MoodDiary() {
   const today = useToday();
   const moods = useSavedMoods();
   const [selectedDate, setSelectedDate] = useState(null);
-  const todayDate = formatCalendarDate(today);
-  const day = getMoodDay(moods, selectedDate ?? todayDate);
-  const hasMoodToday = moods.some(mood => mood.date === todayDate);
+  const currentDate = getCurrentMoodDate(moods, formatCalendarDate(today));
+  const day = getMoodDay(moods, selectedDate ?? currentDate);
+  const hasMoodToday = moods.some(mood => mood.date === currentDate);
 
   const deleteDay = useDeleteRecords({
     ids: day.ids,

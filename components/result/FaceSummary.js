@@ -17,6 +17,21 @@ import { ChangeChip } from './ChangeChip';
 import { MeasurementOverlay } from './MeasurementOverlay';
 import { formatShape } from './shapeText';
 
+const MIN_PHOTO_ASPECT_RATIO = 0.8;
+const MAX_PHOTO_ASPECT_RATIO = 1.2;
+/** With a taller face, the centred head would lose its chin. */
+const MAX_FACE_HEIGHT_FRACTION = 0.74;
+
+/** The photo always spans the card's width, so a close-up needs more height. */
+function getPhotoAspectRatio({ photo, faceBox }) {
+  const faceHeightToWidth = (faceBox.height * photo.height) / photo.width;
+  const aspectRatio = MAX_FACE_HEIGHT_FRACTION / faceHeightToWidth;
+  return Math.min(
+    MAX_PHOTO_ASPECT_RATIO,
+    Math.max(MIN_PHOTO_ASPECT_RATIO, aspectRatio)
+  );
+}
+
 function ShapeChip({ face }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
@@ -46,7 +61,7 @@ export function FaceSummary({ scan, showsScore }) {
         scan={scan}
         zoom={0.66}
         label={t('result.facePhotoLabel')}
-        style={[styles.photo, isCompact && styles.compactPhoto]}
+        style={[styles.photo, { aspectRatio: getPhotoAspectRatio(scan) }]}
       >
         {mapping =>
           landmarks && (
@@ -84,8 +99,7 @@ export function FaceSummary({ scan, showsScore }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: 1.16 },
-  compactPhoto: { aspectRatio: 1.24 },
+  photo: { width: '100%' },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,6 @@
 import {
   findReplacedMoods,
+  getCurrentMoodDate,
   getMoodDay,
   getMoodLineName,
   getRecentMoodDays,
@@ -63,6 +64,13 @@ test('the recent days end today and cross a year boundary', () => {
 test('a mood dated tomorrow, after a flight west, ends the recent days', () => {
   const days = getRecentMoodDays([morningMood], new Date(2027, 0, 9, 18));
   expect(days.at(-1)).toMatchObject({ date: DATE, mood: morningMood });
+});
+
+test.each([
+  ['2027-01-09', DATE],
+  ['2027-01-11', '2027-01-11'],
+])('on %s the current mood date is %s', (todayDate, expectedDate) => {
+  expect(getCurrentMoodDate([morningMood], todayDate)).toBe(expectedDate);
 });
 
 test('the fun line varies with the capture time', () => {
