@@ -29,6 +29,14 @@ const EMPTY_EXPORT = {
   scans: [],
   moods: [],
   notes: [],
+  community: {
+    posts: [],
+    likes: [],
+    reports: [],
+    blocks: [],
+    twinProfile: null,
+    quotaUses: [],
+  },
 };
 
 let phone;
