@@ -8,15 +8,13 @@ import { useUpdateSettings } from './useUpdateSettings';
 export function useOnboarding() {
   const updateSettings = useUpdateSettings();
   return {
-    slideIndex: useSettingsStore(state => state.onboardingSlideIndex ?? 0),
-    isChecked: useSettingsStore(state => state.isDisclaimerChecked ?? false),
+    slideIndex: useSettingsStore(state => state.onboardingSlideIndex),
+    isChecked: useSettingsStore(state => state.isDisclaimerChecked),
     setSlideIndex: index => updateSettings({ onboardingSlideIndex: index }),
     setIsChecked: value => updateSettings({ isDisclaimerChecked: value }),
     acceptDisclaimer: () =>
       updateSettings({
         disclaimerAcceptedAt: new Date().toISOString(),
-        onboardingSlideIndex: undefined,
-        isDisclaimerChecked: undefined,
       }),
   };
 }

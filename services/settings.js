@@ -9,6 +9,8 @@ const SETTINGS_KEY = 'settings';
 const DEFAULT_SETTINGS = {
   /** Null follows the device language. */
   language: null,
+  onboardingSlideIndex: 0,
+  isDisclaimerChecked: false,
   disclaimerAcceptedAt: null,
   hideBeautyScores: false,
   lipLook: null,
