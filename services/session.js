@@ -51,7 +51,7 @@ export function createSessionService({ keyValueStore, secureStore }) {
       });
       if (user && token) {
         store.setState({ token, user });
-      } else {
+      } else if (user || token) {
         // The iOS keychain survives a reinstall; the stored user does not.
         await removeSession();
       }

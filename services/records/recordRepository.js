@@ -106,6 +106,12 @@ export function createRecordRepository({
     await Promise.all(orphanedIds.map(captureFiles.remove));
   }
 
+  async function removeUnusedData() {
+    await removeOrphanedFiles();
+    const expiredDrafts = listRecords().filter(isExpiredDraft);
+    await eraseRecords(expiredDrafts.map(draft => draft.id));
+  }
+
   /**
    * Applies `getPatch(record)` to the current value of each existing record.
    * A null patch leaves that record unchanged.
@@ -143,9 +149,10 @@ export function createRecordRepository({
     load: () =>
       enqueueWrite(async () => {
         store.setState(await readStoredRecords());
-        const expiredDrafts = listRecords().filter(isExpiredDraft);
-        await eraseRecords(expiredDrafts.map(draft => draft.id));
-        await removeOrphanedFiles();
+        // A full storage can refuse removals, which the next launch repeats.
+        await removeUnusedData().catch(error =>
+          console.warn('Removing unused records and files failed', error)
+        );
       }),
 
     /**

@@ -122,7 +122,10 @@ export function createSyncService(dependencies) {
     async load() {
       // Reading the feeds again restores the unreadable records that had synced.
       if (records.store.getState().unreadableIds.length > 0) {
-        await checkpoints.removeAll();
+        // A full storage can refuse this, and the next launch repeats it.
+        await checkpoints
+          .removeAll()
+          .catch(error => console.warn('Resetting the cursors failed', error));
       }
       if (session.getUserId()) {
         const { lastSyncedAt } = await checkpoints.read(session.getUserId());
