@@ -2,8 +2,8 @@ import { createStore } from 'zustand/vanilla';
 
 import { PhotoRejectedError } from '../utils/face/photoRejection';
 
-/** Keeps a fast response from showing the Analyzing screen as a flash. */
-const MIN_ANALYSIS_DISPLAY_MS = 900;
+/** Keeps a fast scan from showing the Analyzing screen as a flash. */
+const MIN_ANALYSIS_DISPLAY_MS = 600;
 
 /**
  * @typedef {object} CaptureState
@@ -80,6 +80,7 @@ export function createCaptureSession({
   }
 
   async function scanPhoto(capture, signal) {
+    const minDisplay = sleep(MIN_ANALYSIS_DISPLAY_MS);
     const { id } = await captures.createDraft({
       ...capture,
       signal,
@@ -90,10 +91,7 @@ export function createCaptureSession({
       return null;
     }
     store.setState({ stage: 'analysis', draftId: id });
-    await Promise.all([
-      waitForAnalysis(id, signal),
-      sleep(MIN_ANALYSIS_DISPLAY_MS),
-    ]);
+    await Promise.all([waitForAnalysis(id, signal), minDisplay]);
     if (signal.aborted) return null;
 
     const draft = records.get(id);
