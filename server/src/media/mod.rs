@@ -8,6 +8,7 @@ mod access;
 mod encoding;
 mod framing;
 pub mod handlers;
+mod objects;
 mod store;
 
 pub use framing::FaceBox;

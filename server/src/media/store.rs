@@ -5,15 +5,12 @@ use std::time::Duration;
 use actix_web::web::Bytes;
 use anyhow::Context;
 use futures_util::{StreamExt, stream};
-use object_store::aws::AmazonS3Builder;
-use object_store::local::LocalFileSystem;
-use object_store::path::Path;
-use object_store::{ObjectStore, ObjectStoreExt, RetryConfig};
 use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::FaceBox;
 use super::encoding::{encode_portrait, reencode_image};
+use super::objects::Objects;
 use crate::account::lock_user;
 use crate::blocking_pool::BlockingPool;
 use crate::config::MediaLocation;
@@ -24,11 +21,10 @@ const MAX_UNATTACHED_COUNT: i64 = 200;
 const ENCODING_QUEUE_LENGTH: usize = 64;
 const SWEEP_BATCH_SIZE: i64 = 100;
 const DELETE_CONCURRENCY: usize = 8;
-const S3_RETRY_TIMEOUT: Duration = Duration::from_secs(10);
 
 pub struct MediaStore {
     pool: PgPool,
-    objects: Box<dyn ObjectStore>,
+    objects: Objects,
     encoding_pool: BlockingPool,
 }
 
@@ -36,7 +32,7 @@ impl MediaStore {
     pub fn new(pool: PgPool, location: &MediaLocation) -> anyhow::Result<Self> {
         Ok(Self {
             pool,
-            objects: open_object_store(location).context("cannot open the store at MEDIA_URL")?,
+            objects: Objects::open(location).context("cannot open the store at MEDIA_URL")?,
             encoding_pool: BlockingPool::with_queue_length(ENCODING_QUEUE_LENGTH),
         })
     }
@@ -71,12 +67,8 @@ impl MediaStore {
 
     /// Returns the JPEG. The caller authorises access to `key`.
     pub async fn read(&self, key: Uuid) -> ApiResult<Bytes> {
-        let object = self
-            .objects
-            .get(&build_path(key))
-            .await
-            .map_err(convert_store_error)?;
-        object.bytes().await.map_err(convert_store_error)
+        let jpeg = self.objects.read(key).await.map_err(build_outage_error)?;
+        jpeg.ok_or_else(|| ApiError::new(ErrorCode::NotFound, "no media has this key"))
     }
 
     /// Deletes expired media: all of it, or only those among `keys`.
@@ -99,7 +91,7 @@ impl MediaStore {
             .await?;
             let mut deleted_keys = Vec::new();
             let mut deletions = stream::iter(batch)
-                .map(|key| async move { (key, self.delete_object(key).await) })
+                .map(|key| async move { (key, self.objects.delete(key).await) })
                 .buffer_unordered(DELETE_CONCURRENCY);
             while let Some((key, outcome)) = deletions.next().await {
                 match outcome {
@@ -126,12 +118,12 @@ impl MediaStore {
 
     async fn store_jpeg(&self, owner_id: Uuid, jpeg: Vec<u8>) -> ApiResult<Uuid> {
         let key = self.insert_row(owner_id).await?;
-        if let Err(error) = self.objects.put(&build_path(key), jpeg.into()).await {
+        if let Err(error) = self.objects.write(key, jpeg).await {
             // Failed attempts during an outage must not use up the owner's quota.
             sqlx::query!("UPDATE media SET expires_at = now() WHERE key = $1", key)
                 .execute(&self.pool)
                 .await?;
-            return Err(convert_store_error(error));
+            return Err(build_outage_error(error));
         }
         // If the account was deleted during the write, its sweep ran before the object existed.
         // Restoring the row as expired lets the next sweep find the object.
@@ -172,47 +164,8 @@ impl MediaStore {
         transaction.commit().await?;
         Ok(key)
     }
-
-    async fn delete_object(&self, key: Uuid) -> object_store::Result<()> {
-        match self.objects.delete(&build_path(key)).await {
-            Err(object_store::Error::NotFound { .. }) => Ok(()),
-            outcome => outcome,
-        }
-    }
 }
 
-fn open_object_store(location: &MediaLocation) -> anyhow::Result<Box<dyn ObjectStore>> {
-    Ok(match location {
-        MediaLocation::Directory(directory) => {
-            std::fs::create_dir_all(directory)?;
-            Box::new(LocalFileSystem::new_with_prefix(directory)?.with_fsync(true))
-        }
-        MediaLocation::S3Bucket(bucket) => {
-            let retry = RetryConfig {
-                max_retries: 3,
-                retry_timeout: S3_RETRY_TIMEOUT,
-                ..Default::default()
-            };
-            Box::new(
-                AmazonS3Builder::from_env()
-                    .with_bucket_name(bucket)
-                    .with_retry(retry)
-                    .build()?,
-            )
-        }
-    })
-}
-
-/// The two-character prefix keeps the directories of a local store small.
-fn build_path(key: Uuid) -> Path {
-    Path::from(format!("{:02x}/{key}.jpg", key.as_bytes()[0]))
-}
-
-fn convert_store_error(error: object_store::Error) -> ApiError {
-    match error {
-        object_store::Error::NotFound { .. } => {
-            ApiError::new(ErrorCode::NotFound, "no media has this key")
-        }
-        error => ApiError::unavailable(ErrorCode::ServiceUnavailable, "the media store", error),
-    }
+fn build_outage_error(cause: anyhow::Error) -> ApiError {
+    ApiError::unavailable(ErrorCode::ServiceUnavailable, "the media store", cause)
 }

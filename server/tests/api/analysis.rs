@@ -1,11 +1,13 @@
 use base64::prelude::{BASE64_STANDARD, Engine};
+use futures_util::future::join_all;
 use lumela_classifiers::{
     ANALYSIS_VERSION, FaceCrop, MoodClassifier, analyze_skin, estimate_attractiveness,
 };
 use serde_json::{Value, json};
+use tokio::io::{AsyncReadExt, AsyncWriteExt};
 
 use crate::support::TestApp;
-use crate::support::fixtures::{build_landmarks, encode_jpeg, replace_field};
+use crate::support::fixtures::{build_landmarks, build_pixel_bomb, encode_jpeg, replace_field};
 
 const PORTRAIT_JPEG: &[u8] = include_bytes!("../../classifiers/tests/fixtures/astronaut.jpg");
 const PORTRAIT_LANDMARKS: &str = include_str!("../../classifiers/tests/fixtures/astronaut.json");
@@ -102,7 +104,11 @@ async fn refuses_unreadable_and_oversized_images_finally() {
     let app = TestApp::start().await;
 
     for kind in ["skin", "mood"] {
-        for jpeg in [b"not a JPEG".to_vec(), encode_jpeg(10_000, 1)] {
+        for jpeg in [
+            b"not a JPEG".to_vec(),
+            encode_jpeg(10_000, 1),
+            build_pixel_bomb(),
+        ] {
             app.guest
                 .post("/ai/analyze", &build_photo_request(kind, &jpeg))
                 .await
@@ -123,4 +129,44 @@ async fn refuses_landmarks_that_form_no_face() {
             .await
             .assert_status(422);
     }
+}
+
+#[tokio::test]
+async fn answers_503_only_while_the_queue_is_full() {
+    const REQUEST_COUNT: usize = 200;
+    let app = TestApp::start().await;
+    let mut request = build_photo_request("skin", PORTRAIT_JPEG);
+    request["landmarks"] = serde_json::from_str(PORTRAIT_LANDMARKS).unwrap();
+    let body = request.to_string().into_bytes();
+    // Withholding the last byte makes all requests reach the queue together.
+    let (head, last_byte) = body.split_at(body.len() - 1);
+    let mut streams = Vec::new();
+    for _ in 0..REQUEST_COUNT {
+        let server = &app.server;
+        let mut stream = server
+            .begin_post("/ai/analyze", "application/json", body.len(), "")
+            .await;
+        stream.write_all(head).await.unwrap();
+        streams.push(stream);
+    }
+
+    let responses = join_all(streams.iter_mut().map(async |stream| {
+        let mut response = String::new();
+        stream.write_all(last_byte).await.unwrap();
+        stream.read_to_string(&mut response).await.unwrap();
+        response
+    }))
+    .await;
+
+    let (served, refused): (Vec<_>, Vec<_>) = responses
+        .iter()
+        .partition(|response| response.starts_with("HTTP/1.1 200"));
+    assert!(served.len() > 32 && !refused.is_empty(), "{}", served.len());
+    for response in refused {
+        for expected in ["HTTP/1.1 503", "retry-after: 2", r#""code":"overloaded""#] {
+            assert!(response.contains(expected), "{response}");
+        }
+    }
+    let reply = app.guest.post("/ai/analyze", &request).await;
+    reply.assert_status(200);
 }

@@ -12,6 +12,7 @@ mod media;
 mod moods;
 mod notes;
 mod operations;
+mod recovery;
 mod request_limits;
 mod scans;
 mod sessions;

@@ -37,7 +37,7 @@ async fn startup_names_the_invalid_variable() {
 
 #[tokio::test]
 async fn log_holds_route_patterns_and_no_personal_data() {
-    let mut app = TestApp::start().await;
+    let mut app = TestApp::start_standalone(&[]).await;
     let pending = app.request_sign_in("ada@example.com").await;
     app.guest.get(pending.mail.get_link_path()).await;
     let user = app.sign_in("ada@example.com").await;

@@ -1,4 +1,6 @@
+use flate2::{Compression, write::GzEncoder};
 use reqwest::Method;
+use serde_json::json;
 use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
 use tokio::net::TcpStream;
 
@@ -113,4 +115,59 @@ async fn stalled_bodies_time_out() {
             "{path}"
         );
     }
+}
+
+#[tokio::test]
+async fn compressed_bodies_are_not_inflated() {
+    let app = TestApp::start().await;
+    let body = json!({ "kind": "attractiveness", "embedding": vec![0.1; 128] });
+    let mut encoder = GzEncoder::new(Vec::new(), Compression::default());
+    serde_json::to_writer(&mut encoder, &body).unwrap();
+    let request = app
+        .guest
+        .build_request(Method::POST, "/ai/analyze")
+        .header("content-type", "application/json")
+        .header("content-encoding", "gzip");
+
+    Reply::receive(request.body(encoder.finish().unwrap()))
+        .await
+        .assert_error(400, "invalid_request");
+}
+
+#[cfg(target_os = "linux")]
+#[tokio::test]
+async fn refused_bodies_stay_within_a_memory_cap() {
+    use base64::prelude::{BASE64_STANDARD, Engine};
+
+    use crate::support::fixtures::{build_landmarks, build_pixel_bomb};
+
+    const MIB: usize = 1024 * 1024;
+    const MAX_GROWTH_BYTES: usize = 64 * MIB;
+    let app = TestApp::start_standalone(&[]).await;
+    let user = app.create_user().await;
+    let build_analysis = |body: Vec<u8>| {
+        let request = app.guest.build_request(Method::POST, "/ai/analyze");
+        request
+            .header("content-type", "application/json")
+            .body(body)
+    };
+    let bomb = BASE64_STANDARD.encode(build_pixel_bomb());
+    let bomb_analysis = json!({ "kind": "skin", "image": bomb, "landmarks": build_landmarks() });
+    let long_embedding = format!(
+        r#"{{"kind":"attractiveness","embedding":[{}0]}}"#,
+        "0,".repeat(MIB - 100)
+    );
+    let initial_bytes = app.server.read_peak_memory_bytes();
+
+    for (request, expected_status) in [
+        (user.client.build_upload_request(build_pixel_bomb()), 413),
+        (user.client.build_upload_request(vec![0; 5 * MIB + 1]), 413),
+        (build_analysis(bomb_analysis.to_string().into()), 422),
+        (build_analysis(long_embedding.into()), 400),
+    ] {
+        Reply::receive(request).await.assert_status(expected_status);
+    }
+
+    let growth_bytes = app.server.read_peak_memory_bytes() - initial_bytes;
+    assert!(growth_bytes < MAX_GROWTH_BYTES, "{growth_bytes}");
 }

@@ -1,26 +1,41 @@
+use std::sync::Arc;
+use std::sync::atomic::{AtomicUsize, Ordering};
+use std::time::Duration;
+
 use actix_web::web::Bytes;
 use reqwest::header::HeaderMap;
 use reqwest::multipart::{Form, Part};
 use reqwest::{Method, RequestBuilder};
 use serde_json::Value;
 
+/// Shorter than the server's keep-alive, so no request is sent on a connection that is closing.
+const IDLE_CONNECTION_TIMEOUT: Duration = Duration::from_secs(2);
+
 #[derive(Clone)]
 pub struct Client {
     http: reqwest::Client,
-    base_url: String,
+    base_urls: Vec<String>,
+    request_count: Arc<AtomicUsize>,
     token: Option<String>,
 }
 
 impl Client {
     pub fn new(base_url: &str) -> Self {
+        Self::alternate_between(vec![base_url.into()])
+    }
+
+    /// Sends each request to the next of `base_urls`, as a load balancer does.
+    pub fn alternate_between(base_urls: Vec<String>) -> Self {
         let http = reqwest::Client::builder()
             .no_proxy()
+            .pool_idle_timeout(IDLE_CONNECTION_TIMEOUT)
             .tls_certs_only([])
             .build()
             .unwrap();
         Self {
             http,
-            base_url: base_url.into(),
+            base_urls,
+            request_count: Arc::default(),
             token: None,
         }
     }
@@ -33,9 +48,9 @@ impl Client {
     }
 
     pub fn build_request(&self, method: Method, path: &str) -> RequestBuilder {
-        let request = self
-            .http
-            .request(method, format!("{}{path}", self.base_url));
+        let index = self.request_count.fetch_add(1, Ordering::Relaxed) % self.base_urls.len();
+        let url = format!("{}{path}", self.base_urls[index]);
+        let request = self.http.request(method, url);
         match &self.token {
             Some(token) if path == "/live" => request.header(
                 "sec-websocket-protocol",
@@ -77,9 +92,13 @@ impl Client {
         Reply::receive(request.body(body)).await
     }
 
-    pub async fn upload(&self, file: Vec<u8>) -> Reply {
+    pub fn build_upload_request(&self, file: Vec<u8>) -> RequestBuilder {
         let form = Form::new().part("file", Part::bytes(file).file_name("photo.jpg"));
-        Reply::receive(self.build_request(Method::POST, "/media").multipart(form)).await
+        self.build_request(Method::POST, "/media").multipart(form)
+    }
+
+    pub async fn upload(&self, file: Vec<u8>) -> Reply {
+        Reply::receive(self.build_upload_request(file)).await
     }
 }
 

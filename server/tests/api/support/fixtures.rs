@@ -20,6 +20,17 @@ pub fn encode_jpeg(width: u32, height: u32) -> Vec<u8> {
     encode_image(width, height, ImageFormat::Jpeg)
 }
 
+/// Returns a JPEG of under 1 kB whose header declares 61680 pixels a side.
+pub fn build_pixel_bomb() -> Vec<u8> {
+    let mut jpeg = encode_jpeg(8, 8);
+    let frame_header_index = jpeg
+        .windows(2)
+        .position(|marker| marker == [0xff, 0xc0])
+        .unwrap();
+    jpeg[frame_header_index + 5..frame_header_index + 9].fill(0xf0);
+    jpeg
+}
+
 /// Points with 17 significant digits, as JavaScript prints them. They do not form a face.
 pub fn build_landmarks() -> Value {
     (1..=468)

@@ -1,5 +1,6 @@
 //! Runs the real server binary against its own database, media directory and SMTP sink.
 
+pub mod breakpoint;
 mod client;
 pub mod community;
 mod database;
@@ -8,6 +9,7 @@ pub mod google;
 mod mail;
 mod process;
 pub mod socket;
+mod store;
 
 use std::collections::HashMap;
 use std::path::PathBuf;
@@ -16,22 +18,23 @@ use std::process::Output;
 use serde_json::{Value, json};
 use sha2::{Digest, Sha256};
 use sqlx::PgPool;
-use tempfile::TempDir;
 use uuid::Uuid;
 
 pub use client::{Client, Reply};
 use database::TestDatabase;
 pub use mail::{Mail, MailSink};
 pub use process::ServerProcess;
+use store::TestStore;
 
 pub struct TestApp {
     /// Declared first, so that the process ends before its database is dropped.
     pub server: ServerProcess,
-    /// A client without a session.
+    _second_server: Option<ServerProcess>,
+    /// A client without a session. With two servers, its requests alternate between them.
     pub guest: Client,
     pub mail: MailSink,
     pub pool: PgPool,
-    pub media_directory: TempDir,
+    pub store: TestStore,
     environment: HashMap<String, String>,
     _database: TestDatabase,
 }
@@ -84,10 +87,24 @@ impl TestApp {
 
     /// `overrides` are environment variables of the server.
     pub async fn start_with(overrides: &[(&str, &str)]) -> Self {
+        let bucket = TestStore::create_bucket();
+        let has_second_server = bucket.is_some();
+        let store = bucket.unwrap_or_else(TestStore::create_local);
+        Self::start_servers(overrides, store, has_second_server).await
+    }
+
+    /// Starts one server on a local store, also under `npm run test:s3`.
+    pub async fn start_standalone(overrides: &[(&str, &str)]) -> Self {
+        Self::start_servers(overrides, TestStore::create_local(), false).await
+    }
+
+    async fn start_servers(
+        overrides: &[(&str, &str)],
+        store: TestStore,
+        has_second_server: bool,
+    ) -> Self {
         let database = TestDatabase::create().await;
         let mail = MailSink::start().await;
-        let media_directory = TempDir::new().unwrap();
-        let media_url = url::Url::from_directory_path(media_directory.path()).unwrap();
         let defaults = [
             ("DATABASE_URL", database.url.as_str()),
             ("DATABASE_POOL_SIZE", "4"),
@@ -98,7 +115,7 @@ impl TestApp {
             ("SMTP_URL", &mail.url),
             ("MAIL_FROM", "Lumela <hello@lumela.test>"),
             ("CONTACT_EMAIL", "support@lumela.test"),
-            ("MEDIA_URL", media_url.as_str()),
+            ("MEDIA_URL", &store.url),
             ("GOOGLE_CLIENT_ID", ""),
             ("TRUSTED_PROXIES", ""),
             ("CLIENT_RATE_LIMIT_MULTIPLIER", "1000"),
@@ -110,12 +127,19 @@ impl TestApp {
             .map(|&(name, value)| (name.into(), value.into()))
             .collect();
         let server = ServerProcess::start(&environment).await;
+        let mut urls = vec![server.url.clone()];
+        let mut second_server = None;
+        if has_second_server {
+            let instance = second_server.insert(ServerProcess::start(&environment).await);
+            urls.push(instance.url.clone());
+        }
         Self {
-            guest: Client::new(&server.url),
+            guest: Client::alternate_between(urls),
             pool: database.connect(),
             server,
             mail,
-            media_directory,
+            _second_server: second_server,
+            store,
             environment,
             _database: database,
         }
@@ -157,11 +181,7 @@ impl TestApp {
     }
 
     pub fn list_stored_objects(&self) -> Vec<PathBuf> {
-        let list_directory =
-            |path: PathBuf| path.read_dir().unwrap().map(|entry| entry.unwrap().path());
-        list_directory(self.media_directory.path().into())
-            .flat_map(list_directory)
-            .collect()
+        self.store.list_objects()
     }
 
     pub async fn post_email_request(&self, email: &str, verifier: &str) -> Reply {

@@ -73,6 +73,14 @@ impl ServerProcess {
         stream
     }
 
+    #[cfg(target_os = "linux")]
+    pub fn read_peak_memory_bytes(&self) -> usize {
+        let status = std::fs::read_to_string(format!("/proc/{}/status", self.child.id())).unwrap();
+        let (_, rest) = status.split_once("VmHWM:").unwrap();
+        let kibibytes: usize = rest.split_whitespace().next().unwrap().parse().unwrap();
+        1024 * kibibytes
+    }
+
     /// Kills the server and returns its log.
     pub fn kill(&mut self) -> String {
         self.child.kill().unwrap();
