@@ -1,11 +1,9 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
-const START_TIMEOUT_MS = 60_000;
-const HEALTH_POLL_INTERVAL_MS = 50;
+import { isRunning, waitUntilServing } from './childProcess';
 
 export const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 
@@ -14,21 +12,6 @@ function getBinaryPath() {
     process.env.LUMELA_SERVER_BINARY ??
     path.join(SERVER_DIRECTORY, 'target/debug/lumela-server')
   );
-}
-
-const isRunning = child => child.exitCode === null && child.signalCode === null;
-
-async function waitUntilHealthy(child, apiUrl) {
-  const deadline = Date.now() + START_TIMEOUT_MS;
-  while (isRunning(child) && Date.now() < deadline) {
-    const response = await fetch(`${apiUrl}/health`).catch(() => null);
-    if (response?.ok) {
-      return;
-    }
-    await sleep(HEALTH_POLL_INTERVAL_MS);
-  }
-  child.kill();
-  throw new Error(`The server at ${apiUrl} did not become healthy`);
 }
 
 /**
@@ -46,7 +29,7 @@ export function createApiServer({ apiUrl, environment }) {
     async start() {
       child = spawn(getBinaryPath(), [], { env, stdio: 'inherit' });
       await once(child, 'spawn');
-      await waitUntilHealthy(child, apiUrl);
+      await waitUntilServing(child, `${apiUrl}/health`);
     },
 
     /** @param {NodeJS.Signals} [signal] */
