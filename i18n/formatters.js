@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
-import { intlFormat } from 'date-fns/intlFormat';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { parseISO } from 'date-fns/parseISO';
@@ -85,6 +84,16 @@ function createDateFormatters({ deviceLocale, language, uses24hourClock, t }) {
   const locale = [language.code, deviceLocale.regionCode]
     .filter(Boolean)
     .join('-');
+  const dateFormats = new Map();
+
+  /** A format keeps the time zone of its creation, so the offset is in its key. */
+  function formatWithOptions(date, options) {
+    const key = JSON.stringify([options, date.getTimezoneOffset()]);
+    if (!dateFormats.has(key)) {
+      dateFormats.set(key, new Intl.DateTimeFormat(locale, options));
+    }
+    return dateFormats.get(key).format(date);
+  }
 
   /**
    * Adds the year to a date more than `MAX_DAYS_WITHOUT_YEAR` from today.
@@ -98,7 +107,7 @@ function createDateFormatters({ deviceLocale, language, uses24hourClock, t }) {
     const dayCount = Math.abs(differenceInCalendarDays(date, Date.now()));
     const needsYear = options.month && dayCount > MAX_DAYS_WITHOUT_YEAR;
     const year = needsYear ? 'numeric' : undefined;
-    return intlFormat(date, { ...options, year }, { locale });
+    return formatWithOptions(date, { ...options, year });
   }
 
   /** "Today", "Yesterday", else as `formatDate`. */
@@ -112,11 +121,11 @@ function createDateFormatters({ deviceLocale, language, uses24hourClock, t }) {
   /** @param {DateInput} input */
   function formatTime(input) {
     const hourCycle = { true: 'h23', false: 'h12' }[uses24hourClock];
-    return intlFormat(
-      convertToDate(input),
-      { hour: 'numeric', minute: '2-digit', hourCycle },
-      { locale }
-    );
+    return formatWithOptions(convertToDate(input), {
+      hour: 'numeric',
+      minute: '2-digit',
+      hourCycle,
+    });
   }
 
   /** "Today, 9:41 AM" */

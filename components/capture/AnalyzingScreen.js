@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useRecord } from '../../stores/recordStore';
@@ -22,7 +21,7 @@ function StageIcon({ isDone, isRunning }) {
   return (
     <View aria-hidden style={styles.stageIcon}>
       {isRunning ? (
-        <ActivityIndicator size={STAGE_ICON_SIZE - 4} />
+        <ActivityIndicator color={colors.primary} />
       ) : (
         <Icon
           name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
