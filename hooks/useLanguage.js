@@ -1,11 +1,22 @@
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 
 import { i18n } from '../i18n';
 import { resolveLanguage } from '../i18n/languages';
 
-/** @returns {import('../i18n/languages').Language} the displayed language */
+const getLanguageCode = () => i18n.language;
+
+function subscribeToLanguage(listener) {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+/**
+ * Every text and icon calls this, so it avoids `useTranslation`, which copies
+ * the i18next instance for each component.
+ *
+ * @returns {import('../i18n/languages').Language} the displayed language
+ */
 export function useLanguage() {
-  // Subscribes the caller to language changes.
-  const translation = useTranslation(undefined, { i18n });
-  return resolveLanguage([translation.i18n.language]);
+  const code = useSyncExternalStore(subscribeToLanguage, getLanguageCode);
+  return resolveLanguage([code]);
 }

@@ -30,9 +30,8 @@ i18n
   });
 
 // `{{count, number}}` follows the device locale, like every other number.
-i18n.services.formatter.add('number', value =>
-  new Intl.NumberFormat(getLocales()[0].languageTag).format(value)
-);
+const numberFormat = new Intl.NumberFormat(getLocales()[0].languageTag);
+i18n.services.formatter.add('number', value => numberFormat.format(value));
 
 /**
  * @param {string | null} savedCode the user's choice; null follows the device
