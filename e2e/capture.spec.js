@@ -1,18 +1,21 @@
-import { expect, test } from './support/fixtures';
 import {
   breakCamera,
+  drainFacingModes,
+  listStreamActivity,
+  recordCameraUse,
+  waitForCamera,
+} from './support/camera';
+import { getButton, getHeading } from './support/controls';
+import { expect, test } from './support/fixtures';
+import {
   choosePhoto,
-  expectNothingStored,
-  fillStorage,
-  getButton,
-  getHeading,
   reachTimeout,
   saveResult,
   scanPhoto,
   startStalledScan,
   takePhoto,
-  waitForCamera,
 } from './support/scanning';
+import { expectNothingStored, fillStorage } from './support/storage';
 
 const REJECTED_PHOTOS = {
   tilted: 'head_tilted',
@@ -20,32 +23,6 @@ const REJECTED_PHOTOS = {
   smallImage: 'image_too_small',
   notAnImage: 'unreadable_image',
 };
-
-/** Records the facing mode of each camera request, and each opened stream. */
-function recordCameraUse({ context }) {
-  return context.addInitScript(() => {
-    const { mediaDevices } = navigator;
-    const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
-    globalThis.cameraUse = { facingModes: [], streams: [] };
-    mediaDevices.getUserMedia = async constraints => {
-      const { facingModes, streams } = globalThis.cameraUse;
-      facingModes.push(...Object.values(constraints.video.facingMode ?? {}));
-      streams.push(await getUserMedia(constraints));
-      return streams.at(-1);
-    };
-  });
-}
-
-/** Returns the facing modes requested since the last call, oldest first. */
-function drainFacingModes({ page }) {
-  return page.evaluate(() => globalThis.cameraUse.facingModes.splice(0));
-}
-
-function listStreamActivity({ page }) {
-  return page.evaluate(() =>
-    globalThis.cameraUse.streams.map(stream => stream.active)
-  );
-}
 
 test('acceptance 2: a photo with two faces gives no result', async ({
   phone,

@@ -1,16 +1,14 @@
+import { MAYA } from './support/account';
+import { answerDialog, getButton, getHeading } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
-  answerDialog,
   choosePhoto,
-  expectNothingStored,
-  getButton,
-  getHeading,
   goOffline,
-  listPhotoIds,
   playDuel,
   saveResult,
   scanPhoto,
 } from './support/scanning';
+import { expectNothingStored, listPhotoIds } from './support/storage';
 
 async function openDuel(phone, firstName, secondName) {
   await phone.launch('/duel');
@@ -114,7 +112,7 @@ test('discarding a duel removes both photos', async ({ phone }) => {
 test('an account’s saved duel stays on the phone and off Home', async ({
   phone,
 }) => {
-  await phone.signIn({ email: 'maya@example.com', displayName: 'Maya' });
+  await phone.signIn(MAYA);
   await openDuel(phone, 'astronaut', 'hopper');
   await saveResult(phone);
   await expect(

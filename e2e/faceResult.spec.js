@@ -1,19 +1,15 @@
 import sharp from 'sharp';
 
+import { answerDialog, getButton, getHeading } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { addHistory, patchRecord } from './support/history';
+import { addHistory, addPlainScans, patchRecord } from './support/history';
 import {
-  addPlainScans,
   ANALYSIS_URL,
-  answerDialog,
-  expectNothingStored,
-  fillStorage,
-  getButton,
-  getHeading,
   openResult,
   saveResult,
   scanPhoto,
 } from './support/scanning';
+import { expectNothingStored, fillStorage } from './support/storage';
 
 const SCORE_LABEL = /^Beauty score: \d+ of 100/;
 

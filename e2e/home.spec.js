@@ -1,9 +1,10 @@
 import { expect, test } from './support/fixtures';
 import {
+  addFaceScan,
   addLowerFaceScan,
   addPastScan,
   addPendingFaceScan,
-} from './support/homeScans';
+} from './support/history';
 
 const TILE_ROUTES = {
   'Face Scan': '/capture?kind=face',
@@ -35,7 +36,7 @@ test('each of the eight tiles opens its screen', async ({ phone }) => {
 test('the card shows the saved score after a restart, and opens its scan', async ({
   phone,
 }) => {
-  const { id, face } = await addPastScan(phone, 'face');
+  const { id, face } = await addFaceScan(phone);
   await phone.launch();
   await getRing(phone.page, `Beauty score: ${face.beautyScore} of 100`).click();
   await expect(phone.page).toHaveURL(`/scan/${id}`);
@@ -52,7 +53,7 @@ test('the card announces a change beyond normal variation', async ({
   phone,
 }) => {
   await addLowerFaceScan(phone, 15);
-  await addPastScan(phone, 'face');
+  await addFaceScan(phone);
   await expect(phone.page.getByText('+15 since')).toBeVisible();
 });
 
@@ -60,7 +61,7 @@ test('the card calls a change within normal variation steady', async ({
   phone,
 }) => {
   await addLowerFaceScan(phone, 1);
-  await addPastScan(phone, 'face');
+  await addFaceScan(phone);
   await expect(phone.page.getByText('Steady since')).toBeVisible();
 });
 
@@ -83,7 +84,7 @@ test('hidden beauty scores leave no beauty score on Home', async ({
   createPhone,
 }) => {
   const phone = await createPhone({ settings: { hideBeautyScores: true } });
-  await addPastScan(phone, 'face');
+  await addFaceScan(phone);
   await expect(phone.page.getByText('Latest symmetry')).toBeVisible();
   await expect(phone.page.getByRole('button', { name: /beauty/i })).toHaveCount(
     0

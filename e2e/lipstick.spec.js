@@ -10,10 +10,11 @@ import {
 } from '../tests/lipstick/astronautAreas';
 import { decodeFrame } from '../tests/lipstick/frames';
 import { buildPhoto } from '../tests/support/photos';
+import { listStreamActivity, recordCameraUse } from './support/camera';
 import { expect, test } from './support/fixtures';
 import { launchCameraBrowser } from './support/lipstickCamera';
 
-const getButton = (page, name) => page.getByRole('button', { name });
+const getButtonByName = (page, name) => page.getByRole('button', { name });
 const getRadio = (page, name) => page.getByRole('radio', { name, exact: true });
 const getLiveView = page => page.getByRole('img', { name: 'Live camera' });
 const getPhotoView = page => page.getByRole('img', { name: 'Your photo' });
@@ -28,7 +29,7 @@ async function readLiveView(page) {
 }
 
 async function readOriginalView(page) {
-  await getButton(page, 'Original').hover();
+  await getButtonByName(page, 'Original').hover();
   await page.mouse.down();
   await expect(page.getByText('Original')).toHaveCount(2);
   const view = await readLiveView(page);
@@ -39,12 +40,12 @@ async function readOriginalView(page) {
 
 async function downloadPhoto(page, buttonName) {
   const download = page.waitForEvent('download');
-  await getButton(page, buttonName).click();
+  await getButtonByName(page, buttonName).click();
   return decodeFrame(await readFile(await (await download).path()));
 }
 
-const isCameraRunning = page =>
-  page.evaluate(() => globalThis.cameraStreams.some(stream => stream.active));
+const isCameraRunning = async phone =>
+  (await listStreamActivity(phone)).includes(true);
 
 test('acceptance 8: gloss in red at 60% tints the lips live, and a covered face shows "Face the camera"', async ({
   createPhone,
@@ -76,7 +77,7 @@ test('acceptance 8: gloss in red at 60% tints the lips live, and a covered face 
 
   const message = page.getByText('Face the camera');
   await expect(message).toBeVisible({ timeout: 60_000 });
-  await expect(getButton(page, 'Take photo')).toBeDisabled();
+  await expect(getButtonByName(page, 'Take photo')).toBeDisabled();
   await expect(message).toBeHidden();
   await browser.close();
 });
@@ -86,12 +87,12 @@ test('a guest who goes offline captures a look and saves it at the camera resolu
 }) => {
   const { page } = phone;
   await phone.launch('/lipstick');
-  await getButton(page, 'Take photo').click();
+  await getButtonByName(page, 'Take photo').click();
   // The preview fetches its model files, which a phone has in its bundle.
   await expect(getPhotoView(page)).toBeVisible();
   await phone.context.setOffline(true);
-  await getButton(page, 'Retake').click();
-  await getButton(page, 'Take photo').click();
+  await getButtonByName(page, 'Retake').click();
+  await getButtonByName(page, 'Take photo').click();
 
   const saved = await downloadPhoto(page, 'Save to gallery');
   expect(saved).toMatchObject({ width: 512, height: 600 });
@@ -104,7 +105,7 @@ test('a custom colour, the style and the opacity are remembered after a restart'
   const { page } = phone;
   await phone.launch('/lipstick');
   await getRadio(page, 'Matte').click();
-  await getButton(page, 'Custom').click();
+  await getButtonByName(page, 'Custom').click();
   await page.getByRole('slider', { name: 'Opacity' }).click();
   await page
     .getByLabel('Color wheel')
@@ -116,7 +117,7 @@ test('a custom colour, the style and the opacity are remembered after a restart'
   await phone.launch('/lipstick');
   await expect(getRadio(page, 'Matte')).toBeChecked();
   await expect(page.getByText('60%')).toBeVisible();
-  await getButton(page, 'Custom').click();
+  await getButtonByName(page, 'Custom').click();
   await expect(page.getByText(hexColor)).toBeVisible();
 });
 
@@ -128,13 +129,16 @@ test('without the camera permission, a library photo gets the look', async ({
   });
   await launch('/lipstick');
   await expect(page.getByText('Camera access is off')).toBeVisible();
-  await expect(getButton(page, 'Open settings')).toBeVisible();
+  await expect(getButtonByName(page, 'Open settings')).toBeVisible();
 
-  await pickPhoto(getButton(page, 'Choose photo'), await buildPhoto('cat'));
+  await pickPhoto(
+    getButtonByName(page, 'Choose photo'),
+    await buildPhoto('cat')
+  );
   await expect(page.getByText('No face found in that photo')).toBeVisible();
 
   const photo = await buildPhoto('astronaut');
-  await pickPhoto(getButton(page, 'Choose photo'), photo);
+  await pickPhoto(getButtonByName(page, 'Choose photo'), photo);
   const shared = await downloadPhoto(page, 'Share');
   const original = await decodeFrame(photo);
   expect(getColorChange(original, shared, AREAS.lipBody)).toBeGreaterThan(50);
@@ -145,16 +149,7 @@ test('the camera stops in the background and when the screen closes', async ({
   phone,
 }) => {
   const { page } = phone;
-  await page.addInitScript(() => {
-    const { mediaDevices } = navigator;
-    const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
-    globalThis.cameraStreams = [];
-    mediaDevices.getUserMedia = async constraints => {
-      const stream = await getUserMedia(constraints);
-      globalThis.cameraStreams.push(stream);
-      return stream;
-    };
-  });
+  await recordCameraUse(phone);
   const setVisibility = visibilityState =>
     page.evaluate(value => {
       Object.defineProperty(document, 'visibilityState', {
@@ -164,12 +159,12 @@ test('the camera stops in the background and when the screen closes', async ({
       document.dispatchEvent(new Event('visibilitychange'));
     }, visibilityState);
   await phone.launch('/lipstick');
-  await expect(getButton(page, 'Take photo')).toBeEnabled();
+  await expect(getButtonByName(page, 'Take photo')).toBeEnabled();
 
   await setVisibility('hidden');
-  await expect.poll(() => isCameraRunning(page)).toBe(false);
+  await expect.poll(() => isCameraRunning(phone)).toBe(false);
   await setVisibility('visible');
-  await expect.poll(() => isCameraRunning(page)).toBe(true);
-  await getButton(page, 'Close').click();
-  await expect.poll(() => isCameraRunning(page)).toBe(false);
+  await expect.poll(() => isCameraRunning(phone)).toBe(true);
+  await getButtonByName(page, 'Close').click();
+  await expect.poll(() => isCameraRunning(phone)).toBe(false);
 });

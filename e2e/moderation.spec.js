@@ -6,8 +6,8 @@ import {
   openWithSocket,
   reportPost,
 } from './support/community';
+import { answerDialog, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { answerDialog, getButton } from './support/scanning';
 
 async function createReportedAuthor(stack, reportCount) {
   const author = await createAuthor(stack, 'Amara');

@@ -1,15 +1,8 @@
+import { MAYA } from './support/account';
+import { answerDialog, getButton, getHeading } from './support/controls';
 import { expect, test } from './support/fixtures';
-import {
-  answerDialog,
-  expectNothingStored,
-  getButton,
-  getHeading,
-  goOffline,
-  listPhotoIds,
-  scanPhoto,
-} from './support/scanning';
-
-const ACCOUNT = { email: 'maya@example.com', displayName: 'Maya' };
+import { goOffline, scanPhoto } from './support/scanning';
+import { expectNothingStored, listPhotoIds } from './support/storage';
 
 /** Scans and saves a mood from Today's Mood, and returns its record. */
 async function saveMood(phone, photoName, options) {
@@ -80,7 +73,7 @@ test('a mood from UTC+8 keeps its date on a phone in UTC−7', async ({
 }) => {
   async function openMoods(timezoneId) {
     const phone = await createPhone({ contextOptions: { timezoneId } });
-    await phone.signIn(ACCOUNT);
+    await phone.signIn(MAYA);
     await phone.launch('/mood');
     return phone;
   }

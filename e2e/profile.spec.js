@@ -4,19 +4,23 @@ import { strFromU8, unzipSync } from 'fflate';
 import sharp from 'sharp';
 
 import {
-  addFaceScan,
-  confirmRow,
   getSession,
   listServerScanIds,
   MAYA,
-  pressButton,
   shareAccount,
   signInByEmail,
   syncPhone,
 } from './support/account';
+import {
+  answerDialog,
+  confirmRow,
+  getButton,
+  pressRow,
+} from './support/controls';
 import { expect, test } from './support/fixtures';
-import { addNote } from './support/history';
+import { addFaceScan, addNote } from './support/history';
 import { createServerScans } from './support/serverScans';
+import { listPhotoIds } from './support/storage';
 
 const getStatus = (stack, { token }) =>
   stack.request('GET', '/me', { token }).then(
@@ -33,14 +37,10 @@ async function deleteAccount(phone) {
   );
 }
 
-function listStoredFiles({ page }) {
-  return page.evaluate(() => globalThis.lumelaServices.captureFiles.listIds());
-}
-
 async function downloadExport(phone, startKey) {
-  await pressButton(phone, startKey);
+  await getButton(phone, startKey).click();
   const downloadPromise = phone.page.waitForEvent('download');
-  await pressButton(phone, 'export.share');
+  await getButton(phone, 'export.share').click();
   return unzipSync(await readFile(await (await downloadPromise).path()));
 }
 
@@ -68,7 +68,7 @@ test('acceptance 12: after deleting the account, the same address gets an empty 
   await expect(page.getByText('Take your first scan')).toBeVisible();
   await syncPhone(phone);
   expect(await phone.listRecords()).toEqual([]);
-  expect(await listStoredFiles(phone)).toEqual([]);
+  expect(await listPhotoIds(phone)).toEqual([]);
   const { token } = await getSession(phone);
   expect(await stack.request('GET', '/me/export', { token })).toMatchObject({
     scans: [],
@@ -100,7 +100,7 @@ test('scenario 8: a lost deletion reply still erases the phone, and the other ph
 
   await expect(phone.page.getByText('Your account is deleted')).toBeVisible();
   expect(await phone.listRecords()).toEqual([]);
-  expect(await listStoredFiles(phone)).toEqual([]);
+  expect(await listPhotoIds(phone)).toEqual([]);
 
   const dialog = otherPhone.page.getByRole('dialog');
   await otherPhone.launch('/');
@@ -110,7 +110,7 @@ test('scenario 8: a lost deletion reply still erases the phone, and the other ph
     'Keep as guest scans',
     'Erase from this phone',
   ]);
-  await pressButton(otherPhone, 'auth.deleted.erase');
+  await getButton(otherPhone, 'auth.deleted.erase').click();
   await expect.poll(() => otherPhone.listRecords()).toEqual([]);
 });
 
@@ -130,7 +130,7 @@ test('a stale phone uploads nothing into a new account with the same address', a
   const newSession = await phone.signIn(MAYA);
 
   await stalePhone.context.setOffline(false);
-  await pressButton(stalePhone, 'auth.deleted.keep');
+  await getButton(stalePhone, 'auth.deleted.keep').click();
   await expect(stalePhone.page.getByRole('dialog')).toBeHidden();
   await stalePhone.signIn(MAYA);
   await syncPhone(stalePhone);
@@ -150,10 +150,10 @@ test('an offline sign-out warns about waiting scans, and revokes the token later
   await addFaceScan(phone);
   await phone.context.setOffline(true);
 
-  await pressButton(phone, 'profile.signOut.label');
+  await getButton(phone, 'profile.signOut.label').click();
   const dialog = phone.page.getByRole('dialog');
   await expect(dialog).toContainText('1 change hasn’t reached your account');
-  await pressButton(phone, 'profile.signOut.label', dialog);
+  await answerDialog(phone, 'profile.signOut.label');
   await expect(phone.page.getByText('0 of 500 scans saved')).toBeVisible();
   expect(await getStatus(stack, session)).toBe(200);
   await phone.context.setOffline(false);
@@ -170,9 +170,9 @@ test('a changed display name reaches the other phone', async ({
   await otherPhone.signIn(MAYA);
   await phone.launch('/profile');
 
-  await pressButton(phone, 'profile.displayName');
+  await pressRow(phone, 'profile.displayName');
   await phone.page.getByRole('textbox').fill('<b>Mia</b>');
-  await pressButton(phone, 'common.save');
+  await getButton(phone, 'common.save').click();
   await expect(phone.page.getByRole('dialog')).toBeHidden();
 
   await otherPhone.launch('/');
@@ -221,7 +221,7 @@ test('the export holds the phone’s and the server’s data', async ({
   await syncPhone(phone);
   const [remoteId] = await createServerScans(stack, session, 1);
 
-  await pressButton(phone, 'export.title');
+  await pressRow(phone, 'export.title');
   const files = await downloadExport(phone, 'export.start');
 
   for (const id of [scan.id, remoteId]) {

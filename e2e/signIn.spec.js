@@ -1,11 +1,8 @@
 import {
-  addFaceScan,
-  confirmRow,
   getSession,
   listServerScanIds,
   MAYA,
   openSignInLink,
-  pressButton,
   readSignInEmail,
   requestSignInEmail,
   signInByEmail,
@@ -14,12 +11,14 @@ import {
   syncPhone,
   typeCode,
 } from './support/account';
+import { confirmRow, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getButton, scanPhoto } from './support/scanning';
+import { addFaceScan } from './support/history';
+import { scanPhoto } from './support/scanning';
 
 async function openSignInFromProfile(phone) {
   await phone.launch('/profile');
-  await pressButton(phone, 'common.signIn');
+  await getButton(phone, 'common.signIn').click();
 }
 
 async function expectSignedInOnProfile({ page }) {
@@ -115,7 +114,7 @@ test('a wrong code is explained, and a resent code works', async ({
 
   await typeCode(phone, code === '000000' ? '111111' : '000000');
   await expect(phone.page.getByText('That code doesn’t match')).toBeVisible();
-  await pressButton(phone, 'auth.code.resend');
+  await getButton(phone, 'auth.code.resend').click();
   await expect(
     phone.page.getByText('A new e-mail is on its way')
   ).toBeVisible();
@@ -168,7 +167,7 @@ test('with SMTP down the user gets an error and can retry', async ({
   await expect(phone.page.getByText('couldn’t send the e-mail')).toBeVisible();
 
   stack.mail.setAvailable(true);
-  await pressButton(phone, 'auth.start.sendLink');
+  await getButton(phone, 'auth.start.sendLink').click();
 
   await expect(phone.page.getByText('Check your e-mail')).toBeVisible();
 });
@@ -182,7 +181,7 @@ test('an unreachable server is reported, and the user continues as a guest', asy
 
   await submitEmail(phone, MAYA.email);
   await expect(phone.page.getByText('can’t be reached')).toBeVisible();
-  await pressButton(phone, 'auth.start.guest');
+  await getButton(phone, 'auth.start.guest').click();
 
   await expect(phone.page).toHaveURL(/\/profile$/);
 });
@@ -192,7 +191,7 @@ test('Google signs in and returns to where sign-in began', async ({
 }) => {
   await openSignInFromProfile(phone);
 
-  await pressButton(phone, 'auth.start.google');
+  await getButton(phone, 'auth.start.google').click();
   await phone.page.getByRole('link', { name: MAYA.email }).click();
   await submitDisplayName(phone, MAYA.displayName);
 
@@ -202,7 +201,7 @@ test('Google signs in and returns to where sign-in began', async ({
 test('cancelling at Google returns to Sign-in', async ({ phone }) => {
   await openSignInFromProfile(phone);
 
-  await pressButton(phone, 'auth.start.google');
+  await getButton(phone, 'auth.start.google').click();
   await phone.page.getByRole('link', { name: 'Cancel' }).click();
 
   await expect(phone.page.getByText('Keep your history')).toBeVisible();
@@ -221,7 +220,7 @@ test('guest scans upload when the user agrees', async ({ phone, stack }) => {
   await openSignInFromProfile(phone);
   await signInByEmail(phone, stack, MAYA);
 
-  await pressButton(phone, 'auth.guestHistory.upload');
+  await getButton(phone, 'auth.guestHistory.upload').click();
 
   await expectSignedInOnProfile(phone);
   const session = await getSession(phone);
@@ -235,7 +234,7 @@ test('declined guest scans stay on the phone until Profile uploads them', async 
   const scan = await addFaceScan(phone);
   await openSignInFromProfile(phone);
   await signInByEmail(phone, stack, MAYA);
-  await pressButton(phone, 'auth.guestHistory.decline');
+  await getButton(phone, 'auth.guestHistory.decline').click();
   await syncPhone(phone);
   const session = await getSession(phone);
   expect(await listServerScanIds(stack, session)).toEqual([]);

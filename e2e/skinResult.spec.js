@@ -1,17 +1,15 @@
+import { answerDialog, getButton, getHeading } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { addHistory } from './support/history';
 import {
   ANALYSIS_URL,
-  answerDialog,
   choosePhoto,
-  expectNothingStored,
-  getButton,
-  getHeading,
   goOffline,
   openResult,
   saveResult,
   scanPhoto,
 } from './support/scanning';
+import { expectNothingStored } from './support/storage';
 
 const SKIN_VALUE_IDS = /^(texture|evenness|redness|shine)-value$/;
 const MAX_RETRY_DELAY_MS = 20_000;

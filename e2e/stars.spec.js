@@ -5,7 +5,7 @@ import {
   saveFaceScan,
   shareScan,
 } from '../dev/seed/members';
-import { addFaceScan, MAYA, signInByEmail, syncPhone } from './support/account';
+import { MAYA, signInByEmail, syncPhone } from './support/account';
 import {
   getPostCards,
   giveConsent,
@@ -14,8 +14,10 @@ import {
   openPostMenu,
   openWithSocket,
 } from './support/community';
+import { answerDialog, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { answerDialog, getButton, openResult } from './support/scanning';
+import { addFaceScan } from './support/history';
+import { openResult } from './support/scanning';
 
 async function makeOnlyPostPrivate(phone) {
   await getButton(phone, 'myPosts.makePrivate').click();

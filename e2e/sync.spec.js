@@ -1,17 +1,15 @@
 import { MAX_SAVED_SCANS } from '../config/limits';
 import { buildMood } from '../tests/support/recordBuilders';
 import {
-  addFaceScan,
-  confirmRow,
   listServerScanIds,
   MAYA,
-  pressButton,
   shareAccount,
   signInByEmail,
   syncPhone,
 } from './support/account';
+import { confirmRow, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { addNote } from './support/history';
+import { addFaceScan, addNote } from './support/history';
 import { createServerScans } from './support/serverScans';
 
 const listIds = async phone =>
@@ -138,7 +136,7 @@ test('scenario 5: guest scans beyond the limit stay marked, and upload after del
   }
   await phone.launch('/sign-in?returnTo=/profile');
   await signInByEmail(phone, stack, { email: MAYA.email });
-  await pressButton(phone, 'auth.guestHistory.upload');
+  await getButton(phone, 'auth.guestHistory.upload').click();
   await expect(
     page.getByText('2 scans upload when your account')
   ).toBeVisible();

@@ -1,12 +1,8 @@
 import { buildPhoto } from '../tests/support/photos';
+import { getButton, getHeading } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { addHistory } from './support/history';
-import {
-  getButton,
-  getHeading,
-  openResult,
-  saveResult,
-} from './support/scanning';
+import { openResult, saveResult } from './support/scanning';
 
 const toScores = scores => scores.map(beautyScore => ({ beautyScore }));
 const getRows = page => page.getByTestId('scan-row');

@@ -1,8 +1,9 @@
 import { createTwin } from '../dev/seed/members';
-import { addFaceScan, getSession, MAYA, shareAccount } from './support/account';
+import { getSession, MAYA, shareAccount } from './support/account';
 import { giveConsent, launchAs, launchAsMember } from './support/community';
+import { answerDialog, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { answerDialog, getButton } from './support/scanning';
+import { addFaceScan } from './support/history';
 
 const getTwins = ({ page }) => page.getByTestId('twin');
 

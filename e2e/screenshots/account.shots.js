@@ -1,17 +1,20 @@
 import {
-  addFaceScan,
-  confirmRow,
   MAYA,
   openSignInLink,
-  pressButton,
   requestSignInEmail,
   submitDisplayName,
   submitEmail,
   syncPhone,
   typeCode,
 } from '../support/account';
+import {
+  answerDialog,
+  confirmRow,
+  getButton,
+  pressRow,
+} from '../support/controls';
 import { test } from '../support/fixtures';
-import { addNote } from '../support/history';
+import { addFaceScan, addNote } from '../support/history';
 import { createServerScans } from '../support/serverScans';
 
 /** Takes the screenshots once the message `key` is on screen. */
@@ -27,9 +30,9 @@ async function captureDialog(
   dismissKey = 'common.cancel'
 ) {
   const dialog = phone.page.getByRole('dialog');
-  await pressButton(phone, rowKey);
+  await pressRow(phone, rowKey);
   await phone.takeScreenshots(name);
-  await pressButton(phone, dismissKey, dialog);
+  await answerDialog(phone, dismissKey);
   await dialog.waitFor({ state: 'hidden' });
 }
 
@@ -97,7 +100,7 @@ test('sign-in failures', async ({ phone, stack }) => {
     'auth.errors.code_disabled'
   );
   await refuseRoute(phone, '/auth/email', 429, 'rate_limited');
-  await pressButton(phone, 'auth.code.resend');
+  await getButton(phone, 'auth.code.resend').click();
   await phone.takeScreenshots('sign-in-rate-limited');
 });
 
@@ -176,12 +179,12 @@ test('export', async ({ phone, stack }) => {
 
   await createServerScans(stack, session, 2);
   await phone.page.route('**/media/*', () => {});
-  await pressButton(phone, 'export.start');
+  await getButton(phone, 'export.start').click();
   await captureState(phone, 'export-running', 'export.runningTitle');
-  await pressButton(phone, 'common.cancel');
+  await getButton(phone, 'common.cancel').click();
 
   await phone.context.setOffline(true);
   await captureState(phone, 'export-offline', 'export.offline');
-  await pressButton(phone, 'export.startPhoneOnly');
+  await getButton(phone, 'export.startPhoneOnly').click();
   await captureState(phone, 'export-ready', 'export.readyTitle');
 });

@@ -6,7 +6,7 @@ import {
   saveFaceScan,
   shareScan,
 } from '../../dev/seed/members';
-import { addFaceScan, MAYA } from '../support/account';
+import { MAYA } from '../support/account';
 import {
   getPostCards,
   giveConsent,
@@ -15,8 +15,9 @@ import {
   openPostMenu,
   openWithSocket,
 } from '../support/community';
+import { getButton, getHeading } from '../support/controls';
 import { test } from '../support/fixtures';
-import { getButton, getHeading } from '../support/scanning';
+import { addFaceScan } from '../support/history';
 
 const PHOTOS_BY_NAME = {
   Amara: 'warmLight',

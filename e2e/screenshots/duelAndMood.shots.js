@@ -1,18 +1,12 @@
-import { subDays } from 'date-fns';
-
-import { formatCalendarDate } from '../../utils/calendarDate';
+import { getButton } from '../support/controls';
 import { test } from '../support/fixtures';
+import { addRestoredMoods, getPastDate } from '../support/history';
 import {
-  addRestoredMoods,
-  getButton,
   goOffline,
   playDuel,
   saveResult,
   scanPhoto,
 } from '../support/scanning';
-
-const getPastDate = dayCount =>
-  formatCalendarDate(subDays(new Date(), dayCount));
 
 test('Face Duel', async ({ phone }) => {
   await phone.launch('/duel');

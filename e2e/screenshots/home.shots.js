@@ -1,9 +1,11 @@
+import { MAYA } from '../support/account';
 import { test } from '../support/fixtures';
 import {
+  addFaceScan,
   addLowerFaceScan,
   addPastScan,
   addPendingFaceScan,
-} from '../support/homeScans';
+} from '../support/history';
 
 const takeScreenshots = (phone, name) =>
   phone.takeScreenshots(name, { isScrollable: true });
@@ -20,10 +22,10 @@ test('Home of a guest', async ({ phone }) => {
 });
 
 test('Home of a user', async ({ phone }) => {
-  await phone.signIn({ email: 'maya@example.com', displayName: 'Maya' });
+  await phone.signIn(MAYA);
   await addLowerFaceScan(phone, 6);
   await addPastScan(phone, 'skin', 2);
-  await addPastScan(phone, 'face');
+  await addFaceScan(phone);
   await takeScreenshots(phone, 'home');
 
   await phone.page.evaluate(() =>

@@ -1,3 +1,4 @@
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { launchCameraBrowser } from '../support/lipstickCamera';
 
@@ -6,20 +7,19 @@ test('lipstick try-on', async ({ createPhone, playwright }) => {
     faceSeconds: 1,
     coveredSeconds: 0,
   });
-  const { page, t, launch, takeScreenshots } = await createPhone({ browser });
-  const getButton = key =>
-    page.getByRole('button', { name: t(key), exact: true });
+  const phone = await createPhone({ browser });
+  const { page, t, launch, takeScreenshots } = phone;
   await launch('/lipstick');
   await page.getByRole('radio', { name: t('lipstick.styles.gloss') }).click();
-  await expect(getButton('lipstick.capture')).toBeEnabled();
+  await expect(getButton(phone, 'lipstick.capture')).toBeEnabled();
   await takeScreenshots('lipstick-live');
 
-  await getButton('lipstick.custom').click();
+  await getButton(phone, 'lipstick.custom').click();
   await takeScreenshots('lipstick-custom-color');
 
-  await getButton('lipstick.presets').click();
-  await getButton('lipstick.capture').click();
-  await getButton('lipstick.share').waitFor();
+  await getButton(phone, 'lipstick.presets').click();
+  await getButton(phone, 'lipstick.capture').click();
+  await getButton(phone, 'lipstick.share').waitFor();
   await takeScreenshots('lipstick-photo');
   await browser.close();
 });

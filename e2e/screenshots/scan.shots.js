@@ -1,12 +1,9 @@
+import { breakCamera, waitForCamera } from '../support/camera';
+import { getButton, getHeading } from '../support/controls';
 import { test } from '../support/fixtures';
-import { addHistory } from '../support/history';
+import { addHistory, addPlainScans } from '../support/history';
 import {
-  addPlainScans,
-  breakCamera,
   choosePhoto,
-  fillStorage,
-  getButton,
-  getHeading,
   goOffline,
   openResult,
   reachTimeout,
@@ -14,8 +11,8 @@ import {
   scanPhoto,
   startStalledScan,
   takePhoto,
-  waitForCamera,
 } from '../support/scanning';
+import { fillStorage } from '../support/storage';
 
 const SCROLLABLE = { isScrollable: true };
 

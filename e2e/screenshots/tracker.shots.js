@@ -1,4 +1,5 @@
 import { buildPhoto } from '../../tests/support/photos';
+import { getButton } from '../support/controls';
 import { test } from '../support/fixtures';
 import { addHistory, addNote, patchRecord } from '../support/history';
 
@@ -27,16 +28,13 @@ test('Tracker and Compare', async ({ phone }) => {
   await page.getByRole('checkbox').nth(2).click();
   await phone.takeScreenshots('tracker-selected');
 
-  await page
-    .getByRole('button', { name: t('tracker.compareSelected') })
-    .click();
+  await getButton(phone, 'tracker.compareSelected').click();
   await phone.takeScreenshots('compare', { isScrollable: true });
   await page.getByRole('radio', { name: t('compare.views.slider') }).click();
   await phone.takeScreenshots('compare-slider');
 });
 
 test('pending and refused rows', async ({ phone }) => {
-  const { page, t } = phone;
   const [, pendingScan] = await addHistory(
     phone,
     'skin',
@@ -52,9 +50,7 @@ test('pending and refused rows', async ({ phone }) => {
     isScrollable: true,
   });
 
-  await page
-    .getByRole('button', { name: t('common.delete'), exact: true })
-    .click();
+  await getButton(phone, 'common.delete').click();
   await phone.takeScreenshots('tracker-undo');
 });
 

@@ -1,30 +1,16 @@
 import { expect } from '@playwright/test';
 
-import { buildPhoto } from '../../tests/support/photos';
+import { getButton } from './controls';
+import { addFaceScan } from './history';
 
 /** @typedef {Awaited<ReturnType<typeof import('./phone').openPhone>>} Phone */
 
 export const MAYA = { email: 'maya@example.com', displayName: 'Maya' };
 
-/**
- * Presses the visible button whose name contains the message `key`.
- *
- * @param {Phone} phone
- */
-export function pressButton({ page, t }, key, scope = page) {
-  return scope.getByRole('button', { name: t(key) }).click();
-}
-
-/** Presses the row `rowKey`, then `confirmKey` in the dialog that it opens. */
-export async function confirmRow(phone, rowKey, confirmKey) {
-  await pressButton(phone, rowKey);
-  await pressButton(phone, confirmKey, phone.page.getByRole('dialog'));
-}
-
 /** Submits `email` on the open Sign-in screen. */
 export async function submitEmail(phone, email) {
   await phone.page.getByLabel(phone.t('auth.start.emailLabel')).fill(email);
-  await pressButton(phone, 'auth.start.sendLink');
+  await getButton(phone, 'auth.start.sendLink').click();
 }
 
 /** @returns {{ link: string, code: string }} From the latest e-mail that the server sent. */
@@ -57,7 +43,7 @@ export async function submitDisplayName(phone, displayName) {
   await phone.page
     .getByRole('textbox', { name: phone.t('profile.displayName') })
     .fill(displayName);
-  await pressButton(phone, 'common.continue');
+  await getButton(phone, 'common.continue').click();
 }
 
 /**
@@ -92,11 +78,6 @@ export function getSession({ page }) {
 export async function listServerScanIds(stack, { token }) {
   const { scans } = await stack.request('GET', '/me/export', { token });
   return scans.map(scan => scan.id).sort();
-}
-
-/** Scans, analyses and saves the standard test face. */
-export async function addFaceScan(phone) {
-  return phone.addScan({ kind: 'face', photo: await buildPhoto('astronaut') });
 }
 
 /** Signs two phones in to one account that has one synced face scan. */

@@ -1,12 +1,9 @@
 import { createMember } from '../../dev/seed/members';
+import { getButton } from './controls';
 
 /** Signs `phone` in to an existing session and launches it on `route`. */
 export async function launchAs(phone, { token, user }, route) {
-  await phone.launch();
-  await phone.page.evaluate(
-    session => globalThis.lumelaServices.session.begin(session),
-    { token, user }
-  );
+  await phone.beginSession({ token, user });
   await phone.launch(route);
 }
 
@@ -51,8 +48,6 @@ export function openPostMenu({ page, t }, name) {
 export async function reportPost(phone, name) {
   await openPostMenu(phone, name);
   for (const key of ['report.action', 'report.reasons.offensive']) {
-    await phone.page
-      .getByRole('button', { name: phone.t(key), exact: true })
-      .click();
+    await getButton(phone, key).click();
   }
 }

@@ -86,11 +86,21 @@ export async function openPhone({
     }
   }
 
+  /** Signs in to an existing session without the Sign-in screen. */
+  async function beginSession(session) {
+    await ensureLaunched();
+    await page.evaluate(
+      value => globalThis.lumelaServices.session.begin(value),
+      session
+    );
+  }
+
   return {
     context,
     page,
     consoleErrors,
     launch,
+    beginSession,
     t: createTranslator(language),
 
     /** Presses `button` and answers the photo picker with `photo`. */
@@ -111,12 +121,8 @@ export async function openPhone({
      * @param {{ email: string, displayName: string, role?: string }} account
      */
     async signIn(account) {
-      await ensureLaunched();
       const session = await stack.createSession(account);
-      await page.evaluate(
-        value => globalThis.lumelaServices.session.begin(value),
-        session
-      );
+      await beginSession(session);
       return session;
     },
 
