@@ -1,10 +1,9 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../components/toast';
 import { MAX_SAVED_SCANS } from '../config/limits';
 import { ScanLimitError } from '../services/captures';
-import { useAccountErrorMessage } from './useAccountErrorMessage';
+import { useAccountErrorMessage } from './useAccountAction';
 import { useAction } from './useAction';
 import { useFormatters } from './useFormatters';
 
@@ -41,11 +40,8 @@ export function useCommunityErrorMessage() {
   };
 }
 
-/** A `useAction` that reports a community failure in a toast. */
+/** A `useAction` that explains a community failure in a toast. */
 export function useCommunityAction(action, onSuccess) {
-  const getErrorMessage = useCommunityErrorMessage();
-  return useAction(action, {
-    onSuccess,
-    onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
-  });
+  const failureMessage = useCommunityErrorMessage();
+  return useAction(action, { onSuccess, failureMessage });
 }

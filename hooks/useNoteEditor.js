@@ -41,7 +41,8 @@ export function useNoteEditor() {
     try {
       await write();
       setOpen(false);
-    } catch {
+    } catch (writeError) {
+      console.warn('Writing the note failed', writeError);
       showToast(t('common.saveFailed'), { tone: 'error' });
     } finally {
       setWriting(false);

@@ -8,8 +8,8 @@ import { Screen } from '../../components/Screen';
 import { ScanList } from '../../components/tracker/ScanList';
 import { SelectionBar } from '../../components/tracker/SelectionBar';
 import { TrackerHeader } from '../../components/tracker/TrackerHeader';
-import { useDeleteScans } from '../../hooks/useDeleteScans';
 import { useScanSelection } from '../../hooks/useScanSelection';
+import { useUndoableDeletion } from '../../hooks/useUndoableDeletion';
 import { useHistoryScans } from '../../stores/recordStore';
 
 const KIND_ICONS = { face: 'scan-outline', skin: 'water-outline' };
@@ -26,7 +26,7 @@ export default function TrackerScreen() {
     [historyScans, filter]
   );
   const { selectedIds, toggleScan } = useScanSelection(scans);
-  const deleteScans = useDeleteScans();
+  const deleteScans = useUndoableDeletion();
 
   const startScan = () =>
     filter === 'all' ? setKindSheetVisible(true) : openCapture(filter);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useToastAction } from '../../hooks/useToastAction';
+import { useAccountAction } from '../../hooks/useAccountAction';
 import { useServices } from '../../stores/servicesContext';
 import { useSessionStore } from '../../stores/sessionStore';
 import { colors, radii, sizes, spacing } from '../../utils/theme';
@@ -19,7 +19,7 @@ export function AccountDeletedDialog() {
   const isVisible = useSessionStore(
     state => state.revocation?.code === 'account_deleted'
   );
-  const resolution = useToastAction(resolve => resolve());
+  const resolution = useAccountAction(resolve => resolve());
   const isDisabled = !isVisible || resolution.isPending;
 
   return (

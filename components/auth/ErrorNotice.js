@@ -1,4 +1,4 @@
-import { useAccountErrorMessage } from '../../hooks/useAccountErrorMessage';
+import { useAccountErrorMessage } from '../../hooks/useAccountAction';
 import { Notice } from '../Notice';
 
 /** @param {{ error: Error | null }} props renders nothing without an error */

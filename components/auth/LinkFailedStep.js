@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAccountErrorMessage } from '../../hooks/useAccountErrorMessage';
+import { useAccountErrorMessage } from '../../hooks/useAccountAction';
 import { isTransientError } from '../../services/apiError';
 import { useServices } from '../../stores/servicesContext';
 import { EmptyState } from '../EmptyState';

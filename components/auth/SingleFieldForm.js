@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useAccountErrorMessage } from '../../hooks/useAccountErrorMessage';
+import { useAccountErrorMessage } from '../../hooks/useAccountAction';
 import { useAction } from '../../hooks/useAction';
 import { Button } from '../Button';
 import { TextField } from '../TextField';

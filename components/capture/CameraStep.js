@@ -3,7 +3,8 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAction } from '../../hooks/useAction';
+import { useOpenSettings } from '../../hooks/useOpenSettings';
 import { useServices } from '../../stores/servicesContext';
 import { playHaptic } from '../haptics';
 import { CameraControls } from './CameraControls';
@@ -13,17 +14,13 @@ import { FrameMessage } from './FrameMessage';
 
 function PermissionMessage() {
   const { t } = useTranslation();
-  const { camera } = useServices().adapters;
-  const openSettings = useAsyncAction(
-    camera.openSettings,
-    t('capture.settingsFailed')
-  );
+  const openSettings = useOpenSettings();
   return (
     <FrameMessage
       icon='camera-outline'
       title={t('capture.deniedTitle')}
       message={t('capture.deniedMessage')}
-      action={{ label: t('capture.openSettings'), onPress: openSettings.run }}
+      action={{ label: t('capture.openSettings'), onPress: openSettings }}
     />
   );
 }
@@ -65,11 +62,14 @@ export function CameraStep({
   const { isReady, hasFailed, reportReady, reportFailure } =
     useCameraStatus(cameraKey);
 
-  const takePhoto = useAsyncAction(async () => {
-    playHaptic('capture');
-    const { uri } = await cameraRef.current.takePictureAsync();
-    onPhoto({ uri });
-  }, t('capture.shutterFailed'));
+  const takePhoto = useAction(
+    async () => {
+      playHaptic('capture');
+      const { uri } = await cameraRef.current.takePictureAsync();
+      onPhoto({ uri });
+    },
+    { failureMessage: t('capture.shutterFailed') }
+  );
 
   const flipCamera = () =>
     onOptionsChange({ facing: options.facing === 'front' ? 'back' : 'front' });
@@ -78,8 +78,8 @@ export function CameraStep({
     <CaptureLayout
       controls={
         <CameraControls
-          canTakePhoto={isReady && !takePhoto.isRunning}
-          canFlip={isActive && !takePhoto.isRunning}
+          canTakePhoto={isReady && !takePhoto.isPending}
+          canFlip={isActive && !takePhoto.isPending}
           onTakePhoto={takePhoto.run}
           onFlip={flipCamera}
           onChoosePhoto={onChoosePhoto}

@@ -2,7 +2,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAction } from '../../hooks/useAction';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { useCaptureSession } from '../../hooks/useCaptureSession';
 import { useServices } from '../../stores/servicesContext';
@@ -63,10 +63,13 @@ export function CaptureFlow({
     }
   }
 
-  const choosePhoto = useAsyncAction(async () => {
-    const photo = await photoPicker.pickPhoto();
-    if (photo) submitPhoto(photo);
-  }, t('capture.pickerFailed')).run;
+  const choosePhoto = useAction(
+    async () => {
+      const photo = await photoPicker.pickPhoto();
+      if (photo) submitPhoto(photo);
+    },
+    { failureMessage: t('capture.pickerFailed') }
+  ).run;
 
   if (isAnalyzing || state.status === 'finished') {
     return <AnalyzingScreen kind={kind} session={session} state={state} />;

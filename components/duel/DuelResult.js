@@ -2,9 +2,10 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useDeleteRecords, useSaveRecords } from '../../hooks/useResultActions';
+import { useSaveRecords } from '../../hooks/useSaveResult';
 import { DUEL_SIDES, getDuelRecordIds } from '../../utils/duel';
 import { isWithinTolerance } from '../../utils/tolerances';
 import { AppText } from '../AppText';
@@ -30,7 +31,7 @@ function getEyebrowName(metric, { winner, margin }) {
 function DuelActions({ duel }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const deleteDuel = useDeleteRecords({
+  const deleteDuel = useConfirmedDeletion({
     ids: getDuelRecordIds(duel),
     title: t('duel.deleteTitle'),
     message: t('duel.deleteMessage'),

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useServices } from '../../stores/servicesContext';
+import { useOpenSettings } from '../../hooks/useOpenSettings';
 import { EmptyState } from '../EmptyState';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
@@ -16,12 +15,9 @@ import { ScreenHeader } from '../ScreenHeader';
  */
 export function CameraProblemScreen({ camera, isOpeningPhoto, onChoosePhoto }) {
   const { t } = useTranslation();
-  const openSettings = useAsyncAction(
-    useServices().adapters.camera.openSettings,
-    t('capture.settingsFailed')
-  );
+  const openSettings = useOpenSettings();
   const secondaryActions = {
-    denied: { label: t('lipstick.openSettings'), onPress: openSettings.run },
+    denied: { label: t('lipstick.openSettings'), onPress: openSettings },
     failed: { label: t('common.retry'), onPress: camera.retry },
   };
   return (

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteRecords } from '../../hooks/useResultActions';
+import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { useSavedMoods } from '../../hooks/useSavedMoods';
 import { useToday } from '../../hooks/useToday';
 import { formatCalendarDate } from '../../utils/calendarDate';
@@ -21,7 +21,7 @@ import { MoodStrip } from './MoodStrip';
 /** Why a later photo has not replaced the day's mood. */
 function ReplacementNotice({ record }) {
   const { t } = useTranslation();
-  const deleteReplacement = useDeleteRecords({
+  const deleteReplacement = useConfirmedDeletion({
     ids: [record.id],
     title: t('mood.deleteReplacementTitle'),
   });
@@ -48,7 +48,7 @@ export function MoodDiary() {
   const day = getMoodDay(moods, selectedDate ?? currentDate);
   const hasMoodToday = moods.some(mood => mood.date === currentDate);
 
-  const deleteDay = useDeleteRecords({
+  const deleteDay = useConfirmedDeletion({
     ids: day.ids,
     title: t('mood.deleteTitle'),
     message: t('mood.deleteMessage'),

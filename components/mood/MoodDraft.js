@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useDraftGuard } from '../../hooks/useDraftGuard';
-import { useSaveRecords } from '../../hooks/useResultActions';
 import { useSavedMoods } from '../../hooks/useSavedMoods';
+import { useSaveRecords } from '../../hooks/useSaveResult';
 import { useToday } from '../../hooks/useToday';
 import { getMoodDay, getRecentMoodDays } from '../../utils/moodDays';
 import { Button } from '../Button';

@@ -7,15 +7,13 @@ import { useServerConfig } from '../../hooks/useServerConfig';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
-import { showToast } from '../toast';
 
 export function AboutSection() {
   const { t } = useTranslation();
   const router = useRouter();
   const email = useServerConfig()?.contactEmail;
   const contact = useAction(() => openURL(`mailto:${email}`), {
-    onError: () =>
-      showToast(t('profile.noMailApp', { email }), { tone: 'error' }),
+    failureMessage: t('profile.noMailApp', { email }),
   });
 
   return (

@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native-paper';
 
-import { useToastAction } from '../../hooks/useToastAction';
+import { useAccountAction } from '../../hooks/useAccountAction';
 import { confirmAction } from '../../stores/dialogStore';
 import { ListRow } from '../ListRow';
 
@@ -19,7 +19,7 @@ export function ConfirmedActionRow({
   onSuccess,
   ...props
 }) {
-  const { isPending, mutate } = useToastAction(action, onSuccess);
+  const { isPending, mutate } = useAccountAction(action, onSuccess);
 
   async function confirmAndRun() {
     if (!isPending && (await confirmAction(confirmation))) mutate();

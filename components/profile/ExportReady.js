@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToastAction } from '../../hooks/useToastAction';
+import { useAccountAction } from '../../hooks/useAccountAction';
 import { useUser } from '../../stores/sessionStore';
 import { StepLayout } from '../auth/StepLayout';
 import { Button } from '../Button';
@@ -10,7 +10,7 @@ import { Notice } from '../Notice';
 export function ExportReady({ archive, includesServer }) {
   const { t } = useTranslation();
   const isPartial = useUser() !== null && !includesServer;
-  const sharing = useToastAction(archive.share);
+  const sharing = useAccountAction(archive.share);
   return (
     <StepLayout
       icon='checkmark-done-outline'

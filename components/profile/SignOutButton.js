@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToastAction } from '../../hooks/useToastAction';
+import { useAccountAction } from '../../hooks/useAccountAction';
 import { useSyncState } from '../../stores/accountStore';
 import { confirmAction } from '../../stores/dialogStore';
 import { useServices } from '../../stores/servicesContext';
@@ -11,7 +11,7 @@ import { showToast } from '../toast';
 export function SignOutButton() {
   const { t } = useTranslation();
   const { waitingCount, overLimitScanCount, refusedScanCount } = useSyncState();
-  const signOut = useToastAction(useServices().sessionClosure.signOut, () =>
+  const signOut = useAccountAction(useServices().sessionClosure.signOut, () =>
     showToast(t('profile.signOut.done'))
   );
 

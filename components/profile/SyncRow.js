@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { useAccountAction } from '../../hooks/useAccountAction';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useToastAction } from '../../hooks/useToastAction';
 import { isNetworkError } from '../../services/apiError';
 import { useSyncState } from '../../stores/accountStore';
 import { useIsOnline } from '../../stores/connectivityStore';
@@ -31,7 +31,7 @@ export function SyncRow() {
   const { formatDateTime } = useFormatters();
   const state = useSyncState();
   const status = getStatus(state, useIsOnline());
-  const manualSync = useToastAction(useServices().sync.syncNow);
+  const manualSync = useAccountAction(useServices().sync.syncNow);
   const { waitingCount, overLimitScanCount, refusedScanCount } = state;
 
   const details = [

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToastAction } from '../../hooks/useToastAction';
+import { useAccountAction } from '../../hooks/useAccountAction';
 import { confirmAction } from '../../stores/dialogStore';
 import { useRecordStore } from '../../stores/recordStore';
 import { useServices } from '../../stores/servicesContext';
@@ -12,7 +12,7 @@ export function UnreadableRecordsNotice({ style }) {
   const { records } = useServices();
   const count = useRecordStore(state => state.unreadableIds.length);
   // A sync can restore some of the records while the dialog is open.
-  const removal = useToastAction(() =>
+  const removal = useAccountAction(() =>
     records.eraseMany(records.store.getState().unreadableIds)
   );
   if (count === 0) return null;

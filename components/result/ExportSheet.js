@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../stores/servicesContext';
 import { formatCalendarDate } from '../../utils/calendarDate';
 import { BottomSheet } from '../BottomSheet';
@@ -27,19 +27,22 @@ export function ExportSheet({ scan, isVisible, onClose }) {
     };
   }
 
-  const shareImage = useAsyncAction(
+  const shareImage = useAction(
     async () => sharing.shareFile(await captureCard()),
-    t('result.exportFailed')
+    { failureMessage: t('result.exportFailed') }
   );
 
-  const saveImage = useAsyncAction(async () => {
-    if (await sharing.saveToGallery(await captureCard())) {
-      onClose();
-      showToast(t('result.savedToGallery'), { tone: 'success' });
-    } else {
-      showToast(t('result.galleryDenied'), { tone: 'error' });
-    }
-  }, t('result.exportFailed'));
+  const saveImage = useAction(
+    async () => {
+      if (await sharing.saveToGallery(await captureCard())) {
+        onClose();
+        showToast(t('result.savedToGallery'), { tone: 'success' });
+      } else {
+        showToast(t('result.galleryDenied'), { tone: 'error' });
+      }
+    },
+    { failureMessage: t('result.exportFailed') }
+  );
 
   return (
     <BottomSheet
@@ -52,14 +55,14 @@ export function ExportSheet({ scan, isVisible, onClose }) {
             variant='outlined'
             label={t('result.saveToGallery')}
             disabled={!isPhotoLoaded}
-            isLoading={saveImage.isRunning}
+            isLoading={saveImage.isPending}
             onPress={saveImage.run}
           />
           <Button
             icon='share-outline'
             label={t('result.share')}
             disabled={!isPhotoLoaded}
-            isLoading={shareImage.isRunning}
+            isLoading={shareImage.isPending}
             onPress={shareImage.run}
           />
         </ButtonPair>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDraftGuard } from '../../hooks/useDraftGuard';
-import { useSaveScan } from '../../hooks/useResultActions';
+import { useSaveScan } from '../../hooks/useSaveResult';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { Card } from '../Card';
 import { Screen } from '../Screen';

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useDeleteScan } from '../../hooks/useDeleteScan';
+import { useConfirmedScanDeletion } from '../../hooks/useConfirmedDeletion';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -23,7 +23,7 @@ export function RejectedScan({ scan }) {
   const { formatDateTime } = useFormatters();
   const router = useRouter();
   const goBack = useGoBack();
-  const deleteScan = useDeleteScan(scan);
+  const deleteScan = useConfirmedScanDeletion(scan);
   useDraftGuard(scan);
   const reason = scan.rejectionReason;
 

@@ -5,7 +5,7 @@ import { Button } from '../Button';
 /**
  * @param {object} props
  * @param {boolean} props.isSaved
- * @param {{ run: () => void, isRunning: boolean }} props.save
+ * @param {{ run: () => void, isPending: boolean }} props.save
  */
 export function SaveButton({ isSaved, save }) {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function SaveButton({ isSaved, save }) {
     <Button
       icon='bookmark-outline'
       label={t('common.save')}
-      isLoading={save.isRunning}
+      isLoading={save.isPending}
       onPress={save.run}
     />
   );

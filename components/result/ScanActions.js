@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteScan } from '../../hooks/useDeleteScan';
+import { useConfirmedScanDeletion } from '../../hooks/useConfirmedDeletion';
 import { usePreviousScan } from '../../hooks/usePreviousScan';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
@@ -18,7 +18,7 @@ export function ScanActions({ scan, onExport }) {
   const { t } = useTranslation();
   const router = useRouter();
   const previousScan = usePreviousScan(scan);
-  const deleteScan = useDeleteScan(scan);
+  const deleteScan = useConfirmedScanDeletion(scan);
   if (!previousScan && !onExport && !scan.saved) return null;
 
   const openCompare = () =>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDraftGuard } from '../../hooks/useDraftGuard';
-import { useSaveScan } from '../../hooks/useResultActions';
+import { useSaveScan } from '../../hooks/useSaveResult';
 import { getMetricsOfKind } from '../../utils/metrics';
 import { AppText } from '../AppText';
 import { Card } from '../Card';

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { playHaptic } from '../components/haptics';
 import { showToast } from '../components/toast';
 import { MAX_SAVED_SCANS } from '../config/limits';
 import { ScanLimitError } from '../services/captures';
 import { confirmAction } from '../stores/dialogStore';
 import { useHistoryScans } from '../stores/recordStore';
 import { useServices } from '../stores/servicesContext';
-import { useAsyncAction } from './useAsyncAction';
+import { useAction } from './useAction';
 import { useFormatters } from './useFormatters';
 
 /**
@@ -15,7 +14,7 @@ import { useFormatters } from './useFormatters';
  * and offers to delete the oldest scan.
  *
  * @param {import('../services/records/recordSchema').Scan} scan
- * @returns {ReturnType<typeof useAsyncAction>} `run` resolves to whether it saved.
+ * @returns {ReturnType<typeof useAction>} `run` resolves to whether it saved.
  */
 export function useSaveScan(scan) {
   const { t } = useTranslation();
@@ -40,17 +39,20 @@ export function useSaveScan(scan) {
     return isConfirmed;
   }
 
-  return useAsyncAction(async () => {
-    try {
-      await captures.saveDraft(scan.id);
-    } catch (error) {
-      if (!(error instanceof ScanLimitError)) throw error;
-      if (!(await offerToMakeRoom())) return false;
-      await captures.saveDraft(scan.id);
-    }
-    showToast(t('result.savedToTracker'), { tone: 'success' });
-    return true;
-  }, t('common.saveFailed'));
+  return useAction(
+    async () => {
+      try {
+        await captures.saveDraft(scan.id);
+      } catch (error) {
+        if (!(error instanceof ScanLimitError)) throw error;
+        if (!(await offerToMakeRoom())) return false;
+        await captures.saveDraft(scan.id);
+      }
+      showToast(t('result.savedToTracker'), { tone: 'success' });
+      return true;
+    },
+    { failureMessage: t('common.saveFailed') }
+  );
 }
 
 /**
@@ -58,39 +60,17 @@ export function useSaveScan(scan) {
  *
  * @param {string[]} ids
  * @param {string} successMessage
- * @returns {ReturnType<typeof useAsyncAction>} `run` resolves to whether it saved.
+ * @returns {ReturnType<typeof useAction>} `run` resolves to whether it saved.
  */
 export function useSaveRecords(ids, successMessage) {
   const { t } = useTranslation();
   const { records } = useServices();
-  return useAsyncAction(async () => {
-    await records.saveMany(ids);
-    showToast(successMessage, { tone: 'success' });
-    return true;
-  }, t('common.saveFailed'));
-}
-
-/**
- * @param {object} deletion
- * @param {string[]} deletion.ids
- * @param {string} deletion.title Of the confirmation.
- * @param {string} [deletion.message]
- * @param {() => void} [deletion.onConfirm] Runs before the records disappear.
- * @returns {() => Promise<void>} Deletes the records after a confirmation.
- */
-export function useDeleteRecords({ ids, title, message, onConfirm }) {
-  const { t } = useTranslation();
-  const { records } = useServices();
-  return useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title,
-      message,
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    playHaptic('delete');
-    onConfirm?.();
-    await records.deleteMany(ids);
-  }, t('tracker.deleteFailed')).run;
+  return useAction(
+    async () => {
+      await records.saveMany(ids);
+      showToast(successMessage, { tone: 'success' });
+      return true;
+    },
+    { failureMessage: t('common.saveFailed') }
+  );
 }

@@ -18,7 +18,7 @@ const UNDO_PERIOD_MS = LONG_TOAST_DURATION_MS + 1000;
  *
  * @returns {(ids: string[]) => void}
  */
-export function useDeleteScans() {
+export function useUndoableDeletion() {
   const { t } = useTranslation();
   const { records } = useServices();
 
@@ -27,7 +27,8 @@ export function useDeleteScans() {
       async function commitDeletion() {
         try {
           await records.deleteMany(ids);
-        } catch {
+        } catch (error) {
+          console.warn('Deleting scans failed', error);
           showToast(t('tracker.deleteFailed'), { tone: 'error' });
         } finally {
           removePendingDeletion(ids);

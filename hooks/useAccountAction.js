@@ -2,6 +2,7 @@ import { addSeconds } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError, isNetworkError } from '../services/apiError';
+import { useAction } from './useAction';
 import { useFormatters } from './useFormatters';
 
 const CODES_WITH_MESSAGE = [
@@ -31,4 +32,10 @@ export function useAccountErrorMessage() {
     }
     return t('auth.errors.server');
   };
+}
+
+/** A `useAction` that explains an account failure in a toast. */
+export function useAccountAction(action, onSuccess) {
+  const failureMessage = useAccountErrorMessage();
+  return useAction(action, { onSuccess, failureMessage });
 }
