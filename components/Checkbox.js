@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import BouncyCheckbox from 'react-native-bouncy-checkbox';
 
+import { playHaptic } from '../services/haptics';
 import { colors, sizes, spacing } from '../utils/theme';
 import { AppText } from './AppText';
-import { playHaptic } from './haptics';
 import { Icon } from './Icon';
 
 /**

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { playHaptic } from '../services/haptics';
 import { colors, radii, sizes, spacing, surface } from '../utils/theme';
 import { AppText } from './AppText';
-import { playHaptic } from './haptics';
 import { Touchable } from './Touchable';
 
 /**

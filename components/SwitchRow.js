@@ -4,8 +4,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { playHaptic } from '../services/haptics';
 import { colors, radii, shadows, spacing } from '../utils/theme';
-import { playHaptic } from './haptics';
 import { ListRow } from './ListRow';
 
 const THUMB_SIZE = 26;

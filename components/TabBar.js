@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../hooks/useTabBarClearance';
+import { playHaptic } from '../services/haptics';
 import {
   colors,
   radii,
@@ -11,7 +12,6 @@ import {
   surface,
 } from '../utils/theme';
 import { AppText } from './AppText';
-import { playHaptic } from './haptics';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { ApiError } from '../services/apiError';
-import { showToast } from '../components/toast';
+import { showToast } from '../services/toast';
 
 /**
  * Tracks an asynchronous action of the user. It also runs offline, so that a

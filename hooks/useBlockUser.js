@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../components/toast';
+import { showToast } from '../services/toast';
 import { confirmAction } from '../stores/dialogStore';
 import { COMMUNITY_KEYS, removeFromFeeds } from '../stores/postCache';
 import { useServices } from '../stores/servicesContext';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { playHaptic } from '../components/haptics';
+import { playHaptic } from '../services/haptics';
 import { confirmAction } from '../stores/dialogStore';
 import { useServices } from '../stores/servicesContext';
 import { useAction } from './useAction';

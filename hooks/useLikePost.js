@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { playHaptic } from '../components/haptics';
-import { showToast } from '../components/toast';
+import { playHaptic } from '../services/haptics';
+import { showToast } from '../services/toast';
 import { patchCachedPost } from '../stores/postCache';
 import { useServices } from '../stores/servicesContext';
 import { useCommunityErrorMessage } from './useCommunityAction';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { playHaptic } from '../components/haptics';
-import { showToast } from '../components/toast';
+import { playHaptic } from '../services/haptics';
+import { showToast } from '../services/toast';
 import { useServices } from '../stores/servicesContext';
 import { PhotoRejectedError } from '../utils/face/photoRejection';
 

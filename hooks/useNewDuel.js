@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
-import { playHaptic } from '../components/haptics';
+import { playHaptic } from '../services/haptics';
 import { useServices } from '../stores/servicesContext';
 
 /**

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
-import { showToast } from '../components/toast';
 import { MAX_NOTE_LENGTH } from '../config/limits';
+import { showToast } from '../services/toast';
 import { confirmAction } from '../stores/dialogStore';
 import { useServices } from '../stores/servicesContext';
 import { formatCalendarDate } from '../utils/calendarDate';

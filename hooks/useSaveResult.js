@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../components/toast';
 import { MAX_SAVED_SCANS } from '../config/limits';
 import { ScanLimitError } from '../services/captures';
+import { showToast } from '../services/toast';
 import { confirmAction } from '../stores/dialogStore';
 import { useHistoryScans } from '../stores/recordStore';
 import { useServices } from '../stores/servicesContext';

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { playHaptic } from '../components/haptics';
-import { LONG_TOAST_DURATION_MS, showToast } from '../components/toast';
+import { playHaptic } from '../services/haptics';
+import { LONG_TOAST_DURATION_MS, showToast } from '../services/toast';
 import {
   addPendingDeletion,
   removePendingDeletion,

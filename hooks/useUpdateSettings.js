@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../components/toast';
+import { showToast } from '../services/toast';
 import { useServices } from '../stores/servicesContext';
 
 /**

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '../../hooks/useAction';
 import { useTrackSignInOrigin } from '../../hooks/useSignInNavigation';
+import { showToast } from '../../services/toast';
 import { useDeletionStatus } from '../../stores/accountStore';
 import { confirmAction } from '../../stores/dialogStore';
 import { useServices } from '../../stores/servicesContext';
 import { useSessionStore } from '../../stores/sessionStore';
-import { showToast } from '../toast';
 import { AccountDeletedDialog } from './AccountDeletedDialog';
 
 /** Keeps one account's server data from reaching the next. */

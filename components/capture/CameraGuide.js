@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useLandmarks } from '../../hooks/useCaptureFiles';
+import { playHaptic } from '../../services/haptics';
 import {
   createLinePath,
   createLoopPath,
@@ -13,7 +14,6 @@ import {
 import { colors, radii, sizes, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Chip } from '../Chip';
-import { playHaptic } from '../haptics';
 import { Touchable } from '../Touchable';
 
 const OVAL_ASPECT_RATIO = 0.74;

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { useAction } from '../../hooks/useAction';
 import { useOpenSettings } from '../../hooks/useOpenSettings';
+import { playHaptic } from '../../services/haptics';
 import { useServices } from '../../stores/servicesContext';
-import { playHaptic } from '../haptics';
 import { CameraControls } from './CameraControls';
 import { CameraGuide } from './CameraGuide';
 import { CaptureLayout } from './CaptureLayout';

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
+import { playHaptic } from '../../services/haptics';
 import { Button } from '../Button';
 import { ButtonPair } from '../ButtonPair';
-import { playHaptic } from '../haptics';
 import { CaptureLayout } from './CaptureLayout';
 import { FrameMessage } from './FrameMessage';
 import { getRejectionIcon } from './rejectionIcons';

@@ -2,9 +2,9 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { playHaptic } from '../../services/haptics';
 import { getShadeName, LIP_SHADES } from '../../utils/lipstick/lipLook';
 import { colors, radii, sizes, spacing } from '../../utils/theme';
-import { playHaptic } from '../haptics';
 import { Icon } from '../Icon';
 import { LeftToRightView } from '../LeftToRightView';
 import { Touchable } from '../Touchable';

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCommunityAction } from '../../hooks/useCommunityAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { showToast } from '../../services/toast';
 import { confirmAction } from '../../stores/dialogStore';
 import { COMMUNITY_KEYS } from '../../stores/postCache';
 import { useServices } from '../../stores/servicesContext';
@@ -14,7 +15,6 @@ import { ButtonPair } from '../ButtonPair';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { PORTRAIT_ASPECT_RATIO, RemotePhoto } from '../community/RemotePhoto';
-import { showToast } from '../toast';
 
 /** @param {{ post: import('../../types/api').components['schemas']['ReportedPost'] }} props */
 export function ReportedPostCard({ post }) {

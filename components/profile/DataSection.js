@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { showToast } from '../../services/toast';
 import { useGuestHistory } from '../../stores/accountStore';
 import { useServices } from '../../stores/servicesContext';
 import { useUser } from '../../stores/sessionStore';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
-import { showToast } from '../toast';
 import { ConfirmedActionRow } from './ConfirmedActionRow';
 import { SyncRow } from './SyncRow';
 

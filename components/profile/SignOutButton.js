@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAccountAction } from '../../hooks/useAccountAction';
+import { showToast } from '../../services/toast';
 import { useSyncState } from '../../stores/accountStore';
 import { confirmAction } from '../../stores/dialogStore';
 import { useServices } from '../../stores/servicesContext';
 import { Button } from '../Button';
-import { showToast } from '../toast';
 
 /** Signs out after a question that names the changes not yet synced. */
 export function SignOutButton() {

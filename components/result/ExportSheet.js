@@ -2,13 +2,13 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '../../hooks/useAction';
+import { showToast } from '../../services/toast';
 import { useServices } from '../../stores/servicesContext';
 import { formatCalendarDate } from '../../utils/calendarDate';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { ButtonPair } from '../ButtonPair';
 import { Card } from '../Card';
-import { showToast } from '../toast';
 import { ExportCard } from './ExportCard';
 
 /** Previews the result card of a face scan, and shares or saves it as a PNG. */

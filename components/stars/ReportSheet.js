@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCommunityAction } from '../../hooks/useCommunityAction';
+import { showToast } from '../../services/toast';
 import { useServices } from '../../stores/servicesContext';
 import { OptionSheet } from '../OptionSheet';
-import { showToast } from '../toast';
 
 const REASONS = ['not_a_face', 'not_me', 'offensive', 'other'];
 

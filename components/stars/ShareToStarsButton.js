@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '../../hooks/useAction';
+import { showToast } from '../../services/toast';
 import { COMMUNITY_KEYS } from '../../stores/postCache';
 import { useServices } from '../../stores/servicesContext';
 import { useUser } from '../../stores/sessionStore';
@@ -15,7 +16,6 @@ import { Button } from '../Button';
 import { CommunityRules } from '../community/CommunityRules';
 import { ConsentForm } from '../community/ConsentForm';
 import { ScanPhoto } from '../ScanPhoto';
-import { showToast } from '../toast';
 
 function ShareForm({ scan, onShared }) {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useCommunityAction } from '../../hooks/useCommunityAction';
+import { showToast } from '../../services/toast';
 import { useServices } from '../../stores/servicesContext';
 import { useUser } from '../../stores/sessionStore';
 import { SwitchRow } from '../SwitchRow';
-import { showToast } from '../toast';
 
 /** "Findable as a twin". Turning it on opens the opt-in; turning it off is immediate. */
 export function TwinSwitch() {

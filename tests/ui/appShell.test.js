@@ -8,8 +8,8 @@ import { Text } from 'react-native';
 
 import * as rootLayout from '../../app/_layout';
 import OnboardingScreen from '../../app/onboarding';
-import { showToast } from '../../components/toast';
 import { createServices } from '../../services/createServices';
+import { showToast } from '../../services/toast';
 import { confirmAction, showDialog } from '../../stores/dialogStore';
 import { ServicesContext } from '../../stores/servicesContext';
 import { createTestAdapters } from '../support/createTestAdapters';
