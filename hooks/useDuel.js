@@ -1,5 +1,5 @@
 import { useRecord } from '../stores/recordStore';
-import { useSettingsStore } from '../stores/settingsStore';
+import { useIsScoreHidden } from '../stores/settingsStore';
 import { getDuelOutcome } from '../utils/duel';
 import { METRICS } from '../utils/metrics';
 
@@ -18,10 +18,10 @@ import { METRICS } from '../utils/metrics';
 export function useDuel(id) {
   const duel = useRecord(id);
   const scans = { A: useRecord(duel?.scanAId), B: useRecord(duel?.scanBId) };
-  const hidesScores = useSettingsStore(state => state.hideBeautyScores);
+  const isScoreHidden = useIsScoreHidden();
   if (!scans.A || !scans.B) return null;
 
-  const metrics = hidesScores
+  const metrics = isScoreHidden
     ? [METRICS.symmetry]
     : [METRICS.beautyScore, METRICS.symmetry];
   return { duel, scans, metrics, outcome: getDuelOutcome(metrics[0], scans) };

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useSettingsStore } from '../stores/settingsStore';
+import { useIsScoreHidden } from '../stores/settingsStore';
 import { METRICS } from '../utils/metrics';
 
 /**
@@ -10,12 +10,12 @@ import { METRICS } from '../utils/metrics';
  * @returns {import('../utils/metrics').Metric[]}
  */
 export function useVisibleMetrics() {
-  const hideBeautyScores = useSettingsStore(state => state.hideBeautyScores);
+  const isScoreHidden = useIsScoreHidden();
   return useMemo(
     () =>
       Object.values(METRICS).filter(
-        metric => !(hideBeautyScores && metric === METRICS.beautyScore)
+        metric => !(isScoreHidden && metric === METRICS.beautyScore)
       ),
-    [hideBeautyScores]
+    [isScoreHidden]
   );
 }

@@ -6,3 +6,8 @@ import { useServices } from './servicesContext';
 export function useSettingsStore(selector) {
   return useStore(useServices().settings.store, selector);
 }
+
+/** @returns {boolean} Whether the user hides beauty scores on every screen. */
+export function useIsScoreHidden() {
+  return useSettingsStore(state => state.hideBeautyScores);
+}

@@ -39,17 +39,17 @@ function findChange(metric, [scan, ...olderScans]) {
  * skin texture, or the latest skin scan when there is no face scan.
  *
  * @param {object[]} scans the user's history, newest first
- * @param {{ hideBeautyScores: boolean }} settings
+ * @param {{ isScoreHidden: boolean }} settings
  * @returns {HomeSummary | null} null without a usable scan
  */
-export function createHomeSummary(scans, { hideBeautyScores }) {
+export function createHomeSummary(scans, { isScoreHidden }) {
   const faceScans = listUsableScans(scans, 'face');
   const skinScans = listUsableScans(scans, 'skin');
   const latestScans = { face: faceScans[0], skin: skinScans[0] };
   const leadScans = latestScans.face ? faceScans : skinScans;
   if (leadScans.length === 0) return null;
 
-  const faceMetricNames = hideBeautyScores
+  const faceMetricNames = isScoreHidden
     ? ['symmetry']
     : ['beautyScore', 'symmetry'];
   const metricNames = latestScans.face

@@ -16,7 +16,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { useHistoryScans } from '../../stores/recordStore';
 import { useUser } from '../../stores/sessionStore';
-import { useSettingsStore } from '../../stores/settingsStore';
+import { useIsScoreHidden } from '../../stores/settingsStore';
 import { createHomeSummary, getDueSkinScanAge } from '../../utils/homeSummary';
 
 export default function HomeScreen() {
@@ -26,8 +26,8 @@ export default function HomeScreen() {
   const today = useToday();
   const name = useUser()?.displayName;
   const scans = useHistoryScans();
-  const hideBeautyScores = useSettingsStore(state => state.hideBeautyScores);
-  const summary = createHomeSummary(scans, { hideBeautyScores });
+  const isScoreHidden = useIsScoreHidden();
+  const summary = createHomeSummary(scans, { isScoreHidden });
   const dueSkinScanAge = getDueSkinScanAge(scans, today);
 
   return (

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useRecord } from '../../stores/recordStore';
-import { useSettingsStore } from '../../stores/settingsStore';
+import { useIsScoreHidden } from '../../stores/settingsStore';
 import { colors, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -35,8 +35,8 @@ function StageIcon({ isDone, isRunning }) {
 
 function StageList({ kind, doneCount, isTimedOut }) {
   const { t } = useTranslation();
-  const hidesScores = useSettingsStore(state => state.hideBeautyScores);
-  const analysisName = kind === 'face' && hidesScores ? 'unscored' : kind;
+  const isScoreHidden = useIsScoreHidden();
+  const analysisName = kind === 'face' && isScoreHidden ? 'unscored' : kind;
   const stages = [
     [t('analyzing.landmarks'), t('analyzing.onPhone')],
     [t(`analyzing.metrics.${kind}`), t('analyzing.onPhone')],

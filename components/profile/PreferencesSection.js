@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { useUser } from '../../stores/sessionStore';
-import { useSettingsStore } from '../../stores/settingsStore';
+import { useIsScoreHidden } from '../../stores/settingsStore';
 import { spacing } from '../../utils/theme';
 import { DisplayNameForm } from '../auth/DisplayNameForm';
 import { BottomSheet } from '../BottomSheet';
@@ -20,7 +20,7 @@ export function PreferencesSection() {
   const user = useUser();
   const language = useLanguage();
   const updateSettings = useUpdateSettings();
-  const isScoreHidden = useSettingsStore(state => state.hideBeautyScores);
+  const isScoreHidden = useIsScoreHidden();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { useSettingsStore } from '../../stores/settingsStore';
+import { useIsScoreHidden } from '../../stores/settingsStore';
 import { METRICS } from '../../utils/metrics';
 import { colors, gradients, radii, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
@@ -26,8 +26,8 @@ const PHOTO_WIDTH = 184;
 export function ExportCard({ ref, scan, onPhotoLoad }) {
   const { t } = useTranslation();
   const { formatDate, formatMetric } = useFormatters();
-  const hidesScores = useSettingsStore(state => state.hideBeautyScores);
-  const showsScore = !hidesScores && scan.face.beautyScore !== null;
+  const isScoreHidden = useIsScoreHidden();
+  const showsScore = !isScoreHidden && scan.face.beautyScore !== null;
   const metrics = showsScore
     ? [METRICS.beautyScore, METRICS.symmetry]
     : [METRICS.symmetry, METRICS.goldenDeviationPct];

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDraftGuard } from '../../hooks/useDraftGuard';
 import { useSaveScan } from '../../hooks/useSaveResult';
-import { useSettingsStore } from '../../stores/settingsStore';
+import { useIsScoreHidden } from '../../stores/settingsStore';
 import { Card } from '../Card';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
@@ -23,7 +23,7 @@ import { SymmetryCard } from './SymmetryCard';
 /** The result of a face scan, as a draft or saved. */
 export function FaceResult({ scan }) {
   const { t } = useTranslation();
-  const showsScore = !useSettingsStore(state => state.hideBeautyScores);
+  const showsScore = !useIsScoreHidden();
   const [isExporting, setIsExporting] = useState(false);
   const save = useSaveScan(scan);
   useDraftGuard(scan, { save: save.run });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { useSettingsStore } from '../../stores/settingsStore';
+import { useIsScoreHidden } from '../../stores/settingsStore';
 import { colors, radii, sizes, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -23,7 +23,7 @@ import { LikeButton } from './LikeButton';
 export const PostCard = memo(function PostCard({ post, onOpenMenu }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const showsScore = !useSettingsStore(state => state.hideBeautyScores);
+  const showsScore = !useIsScoreHidden();
   const name = post.authorDisplayName;
   const score = formatNumber(post.beautyScore);
   return (

@@ -9,7 +9,7 @@ import { usePostActions } from '../../hooks/usePostActions';
 import { isTransientError } from '../../services/apiError';
 import { COMMUNITY_KEYS } from '../../stores/postCache';
 import { useServices } from '../../stores/servicesContext';
-import { useSettingsStore } from '../../stores/settingsStore';
+import { useIsScoreHidden } from '../../stores/settingsStore';
 import { colors, radii, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -31,7 +31,7 @@ import { ReportSheet } from './ReportSheet';
 function PostContent({ post }) {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatters();
-  const showsScore = !useSettingsStore(state => state.hideBeautyScores);
+  const showsScore = !useIsScoreHidden();
   const { actions, reportSheetProps } = usePostActions(post, useGoBack());
   return (
     <>

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { PENDING_VALUE } from '../../i18n/formatters';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useSettingsStore } from '../../stores/settingsStore';
 import { useUser } from '../../stores/sessionStore';
+import { useIsScoreHidden } from '../../stores/settingsStore';
 import { getDisplayedShape } from '../../utils/displayedShape';
 import { METRICS } from '../../utils/metrics';
 import { isComparable } from '../../utils/scanHistory';
@@ -45,12 +45,12 @@ function useScanSummary(scan) {
 /** A face scan's score, or a skin scan's tone swatch. */
 function ScanHighlight({ scan }) {
   const { formatNumber } = useFormatters();
-  const hideBeautyScores = useSettingsStore(state => state.hideBeautyScores);
+  const isScoreHidden = useIsScoreHidden();
   if (scan.kind === 'skin' && scan.skin) {
     const backgroundColor = toneColors[scan.skin.tone];
     return <View style={[styles.toneSwatch, { backgroundColor }]} />;
   }
-  if (scan.analysisStatus === 'rejected' || hideBeautyScores) {
+  if (scan.analysisStatus === 'rejected' || isScoreHidden) {
     return <Icon name='chevron-forward' size={16} color={colors.chevron} />;
   }
   return (

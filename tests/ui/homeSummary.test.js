@@ -2,8 +2,8 @@ import { createHomeSummary, getDueSkinScanAge } from '../../utils/homeSummary';
 import { RETAKE_TOLERANCES } from '../../utils/tolerances';
 import { buildFaceScan, buildSkinScan } from '../support/recordBuilders';
 
-const summarizeScans = (scans, hideBeautyScores = false) =>
-  createHomeSummary(scans, { hideBeautyScores });
+const summarizeScans = (scans, isScoreHidden = false) =>
+  createHomeSummary(scans, { isScoreHidden });
 const buildScoredScan = beautyScore => buildFaceScan({ face: { beautyScore } });
 const listMetricNames = summary =>
   [summary, ...summary.details].map(({ metric }) => metric.name);
