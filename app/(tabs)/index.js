@@ -18,6 +18,7 @@ import { useHistoryScans } from '../../stores/recordStore';
 import { useUser } from '../../stores/sessionStore';
 import { useIsScoreHidden } from '../../stores/settingsStore';
 import { createHomeSummary, getDueSkinScanAge } from '../../utils/homeSummary';
+import { getCaptureRoute } from '../../utils/routes';
 
 export default function HomeScreen() {
   const { t } = useTranslation();
@@ -51,7 +52,7 @@ export default function HomeScreen() {
             icon='calendar-outline'
             title={t('home.skinScanDue')}
             subtitle={t('home.skinScanAge', { count: dueSkinScanAge })}
-            onPress={() => router.push('/capture?kind=skin')}
+            onPress={() => router.push(getCaptureRoute('skin'))}
           />
         </ListGroup>
       )}

@@ -11,10 +11,11 @@ import { TrackerHeader } from '../../components/tracker/TrackerHeader';
 import { useScanSelection } from '../../hooks/useScanSelection';
 import { useUndoableDeletion } from '../../hooks/useUndoableDeletion';
 import { useHistoryScans } from '../../stores/recordStore';
+import { getCaptureRoute } from '../../utils/routes';
 
 const KIND_ICONS = { face: 'scan-outline', skin: 'water-outline' };
 
-const openCapture = kind => router.push(`/capture?kind=${kind}`);
+const openCapture = kind => router.push(getCaptureRoute(kind));
 
 export default function TrackerScreen() {
   const { t } = useTranslation();

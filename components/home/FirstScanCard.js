@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { getCaptureRoute } from '../../utils/routes';
 import { colors, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Portrait, PORTRAIT_ASPECT_RATIO } from '../brand/Portrait';
@@ -18,7 +19,7 @@ export function FirstScanCard() {
   return (
     <Card
       isBlush
-      onPress={() => router.push('/capture?kind=face')}
+      onPress={() => router.push(getCaptureRoute('face'))}
       style={styles.card}
     >
       <View style={styles.text}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { getCaptureRoute } from '../../utils/routes';
 import { colors, radii, shadows, spacing, toneColors } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { FaceMesh } from '../brand/FaceMesh';
@@ -15,7 +16,7 @@ function ScanTile({ kind, icon, title, subtitle, isFilled, children }) {
   const color = isFilled ? colors.onPrimary : undefined;
   return (
     <Card
-      onPress={() => router.push(`/capture?kind=${kind}`)}
+      onPress={() => router.push(getCaptureRoute(kind))}
       style={[styles.tile, isFilled && styles.filledTile]}
     >
       <View aria-hidden style={styles.art}>

@@ -6,6 +6,7 @@ import { useConfirmedScanDeletion } from '../../hooks/useConfirmedDeletion';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGoBack } from '../../hooks/useGoBack';
+import { getCaptureRoute } from '../../utils/routes';
 import { colors, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -41,7 +42,7 @@ export function RejectedScan({ scan }) {
           <Button
             icon='camera-outline'
             label={t('common.retake')}
-            onPress={() => router.replace(`/capture?kind=${scan.kind}`)}
+            onPress={() => router.replace(getCaptureRoute(scan.kind))}
           />
         </ResultFooter>
       }

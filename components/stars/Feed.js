@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFeed } from '../../hooks/useFeed';
+import { getCaptureRoute } from '../../utils/routes';
 import { radii, spacing } from '../../utils/theme';
 import { Button } from '../Button';
 import { PagedList } from '../community/PagedList';
@@ -102,7 +103,7 @@ export function Feed() {
             message={t('stars.emptyMessage')}
             action={{
               label: t('community.scanFace'),
-              onPress: () => router.push('/capture?kind=face'),
+              onPress: () => router.push(getCaptureRoute('face')),
             }}
           />
         }

@@ -8,6 +8,7 @@ import { useLiveEvents } from '../../hooks/useLiveEvents';
 import { useMakePrivate } from '../../hooks/useMakePrivate';
 import { COMMUNITY_KEYS } from '../../stores/postCache';
 import { useServices } from '../../stores/servicesContext';
+import { getCaptureRoute } from '../../utils/routes';
 import { radii, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -92,7 +93,7 @@ export function OwnPostList() {
           message={t('myPosts.emptyMessage')}
           action={{
             label: t('community.scanFace'),
-            onPress: () => router.push('/capture?kind=face'),
+            onPress: () => router.push(getCaptureRoute('face')),
           }}
         />
       }

@@ -9,6 +9,7 @@ import { useUser } from '../../stores/sessionStore';
 import { useIsScoreHidden } from '../../stores/settingsStore';
 import { getDisplayedShape } from '../../utils/displayedShape';
 import { METRICS } from '../../utils/metrics';
+import { getCaptureRoute } from '../../utils/routes';
 import { isComparable } from '../../utils/scanHistory';
 import { colors, radii, sizes, spacing, toneColors } from '../../utils/theme';
 import { AppText } from '../AppText';
@@ -141,7 +142,7 @@ export const ScanRow = memo(function ScanRow({
               variant='tinted'
               icon='camera-outline'
               label={t('common.retake')}
-              onPress={() => router.push(`/capture?kind=${scan.kind}`)}
+              onPress={() => router.push(getCaptureRoute(scan.kind))}
             />
             <Button
               isSmall

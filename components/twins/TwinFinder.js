@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useHistoryScans } from '../../stores/recordStore';
 import { useUser } from '../../stores/sessionStore';
+import { getCaptureRoute } from '../../utils/routes';
 import { isComparable } from '../../utils/scanHistory';
 import { BottomSheet } from '../BottomSheet';
 import { EmptyState } from '../EmptyState';
@@ -33,7 +34,7 @@ export function TwinFinder() {
         message={t('twins.noScanMessage')}
         action={{
           label: t('community.scanFace'),
-          onPress: () => router.push('/capture?kind=face'),
+          onPress: () => router.push(getCaptureRoute('face')),
         }}
       />
     );
