@@ -1,6 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import { roundMetricValue } from './metrics';
+import { getMean } from './numbers';
 import { isWithinTolerance } from './tolerances';
 
 export const MIN_SCANS_PER_SIDE = 2;
@@ -12,8 +13,7 @@ export function getNoteTime(note) {
 }
 
 function computeAverage(scans, metric) {
-  const sum = scans.reduce((total, scan) => total + metric.readValue(scan), 0);
-  return roundMetricValue(metric, sum / scans.length);
+  return roundMetricValue(metric, getMean(scans.map(metric.readValue)));
 }
 
 /**

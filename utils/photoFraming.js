@@ -1,10 +1,10 @@
+import { clamp } from './numbers';
+
 /** @typedef {{ width: number, height: number }} Size */
 /** @typedef {{ x: number, y: number, width: number, height: number }} Box */
 
 /** Landmarks end at mid-forehead, so the head's centre is above their box's. */
 const HEAD_CENTER_Y = 0.38;
-
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
 /**
  * Scales and positions a photo so that it covers a view, with the head as

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useLandmarks, usePhotoUri } from '../../hooks/useCaptureFiles';
+import { clamp } from '../../utils/numbers';
 import { computeAlignedFrame } from '../../utils/photoAlignment';
 import { colors, radii, shadows, sizes, spacing } from '../../utils/theme';
 import { Chip } from '../Chip';
@@ -48,7 +49,7 @@ export function BeforeAfterSlider({ comparison }) {
   const [viewSize, setViewSize] = useState(0);
   const [percent, setPercent] = useState(50);
 
-  const moveDivider = value => setPercent(Math.min(100, Math.max(0, value)));
+  const moveDivider = value => setPercent(clamp(value, 0, 100));
   const followTouch = ({ x }) => moveDivider((100 * x) / viewSize);
   const gesture = Gesture.Race(
     Gesture.Pan()

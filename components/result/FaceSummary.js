@@ -6,6 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { getDisplayedShape } from '../../utils/displayedShape';
 import { METRICS } from '../../utils/metrics';
+import { clamp } from '../../utils/numbers';
 import { colors, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { FaceMesh } from '../brand/FaceMesh';
@@ -26,10 +27,7 @@ const MAX_FACE_HEIGHT_FRACTION = 0.74;
 function getPhotoAspectRatio({ photo, faceBox }) {
   const faceHeightToWidth = (faceBox.height * photo.height) / photo.width;
   const aspectRatio = MAX_FACE_HEIGHT_FRACTION / faceHeightToWidth;
-  return Math.min(
-    MAX_PHOTO_ASPECT_RATIO,
-    Math.max(MIN_PHOTO_ASPECT_RATIO, aspectRatio)
-  );
+  return clamp(aspectRatio, MIN_PHOTO_ASPECT_RATIO, MAX_PHOTO_ASPECT_RATIO);
 }
 
 function ShapeChip({ face }) {

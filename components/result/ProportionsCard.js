@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { GOLDEN_RATIO } from '../../utils/face/proportions';
 import { METRICS } from '../../utils/metrics';
+import { clamp } from '../../utils/numbers';
 import { colors, radii, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -16,7 +17,7 @@ const MARKER_SIZE = 14;
 
 function ProportionBar({ ratio }) {
   const offset = (50 * (ratio - GOLDEN_RATIO)) / BAR_HALF_RANGE;
-  const offsetPct = Math.max(-50, Math.min(50, offset));
+  const offsetPct = clamp(offset, -50, 50);
   const spanStyle = {
     start: `${50 + Math.min(0, offsetPct)}%`,
     width: `${Math.abs(offsetPct)}%`,

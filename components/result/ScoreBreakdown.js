@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { getScoreComponents } from '../../utils/face/beautyScore';
+import { getSum } from '../../utils/numbers';
 import { colors, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -42,7 +43,7 @@ export function ScoreBreakdown({ face }) {
   const { t } = useTranslation();
   const components = getScoreComponents(face);
   const knownComponents = components.filter(({ points }) => points !== null);
-  const total = knownComponents.reduce((sum, { points }) => sum + points, 0);
+  const total = getSum(knownComponents.map(({ points }) => points));
   return (
     <Card title={t('result.breakdownTitle')}>
       <View aria-hidden style={styles.bar}>

@@ -1,4 +1,4 @@
-import { getMean } from '../../utils/face/numbers';
+import { getMean } from '../../utils/numbers';
 import {
   collectSamples,
   crossValidateHead,

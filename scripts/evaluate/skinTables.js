@@ -1,8 +1,8 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import { getMean } from '../../utils/face/numbers';
 import { getMetricsOfKind } from '../../utils/metrics';
+import { getMean } from '../../utils/numbers';
 import { groupItems, loadSelfie } from './dataset';
 import { isAccepted, pairAcceptedScans } from './evaluation';
 import { changeExposure, compressPhoto, mirrorPhoto } from './photoEdits';

@@ -1,4 +1,4 @@
-import { getMean } from '../../utils/face/numbers';
+import { getMean } from '../../utils/numbers';
 
 /** @param {number} fraction From 0 to 1; interpolates linearly between ranks. */
 export function getQuantile(values, fraction) {

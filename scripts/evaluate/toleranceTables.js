@@ -1,6 +1,6 @@
 import { computeBeautyScore } from '../../utils/face/beautyScore';
-import { getMean } from '../../utils/face/numbers';
 import { computeMetricDelta, METRICS } from '../../utils/metrics';
+import { getMean } from '../../utils/numbers';
 import { isWithinTolerance, RETAKE_TOLERANCES } from '../../utils/tolerances';
 import { isAccepted, pairAcceptedScans } from './evaluation';
 import { addRedPatch, simulateRetake } from './skinEdits';

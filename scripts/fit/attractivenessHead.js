@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { getMean } from '../../utils/face/numbers';
+import { clamp, getMean } from '../../utils/numbers';
 import { getDemographicGroup, groupItems } from '../evaluate/dataset';
 import { isAccepted } from '../evaluate/evaluation';
 import { mirrorPhoto } from '../evaluate/photoEdits';
@@ -22,7 +22,7 @@ const DISPLAY_DEVIATION = 15;
 
 /** The server's formula, for a head that the server does not hold. */
 export function predictAttractiveness(head, embedding) {
-  return Math.min(100, Math.max(0, predictLinear(head, embedding)));
+  return clamp(predictLinear(head, embedding), 0, 100);
 }
 
 /**

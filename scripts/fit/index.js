@@ -2,7 +2,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { roundTo } from '../../utils/face/numbers';
+import { roundTo } from '../../utils/numbers';
 import { getDemographicGroup, groupItems } from '../evaluate/dataset';
 import { createEvaluation } from '../evaluate/evaluation';
 import { getMeanVector } from '../evaluate/statistics';

@@ -1,6 +1,6 @@
 import { CholeskyDecomposition, Matrix } from 'ml-matrix';
 
-import { getMean } from '../../utils/face/numbers';
+import { getMean } from '../../utils/numbers';
 import { getDotProduct } from '../evaluate/statistics';
 
 /** @typedef {{weights: number[], bias: number}} LinearModel */

@@ -23,7 +23,7 @@ import { getDistance, LANDMARKS } from '../../utils/face/faceMesh';
 import { computeFaceMetrics } from '../../utils/face/faceMetrics';
 import { alignHead, removeYawPattern } from '../../utils/face/headPose';
 import { createInputTensor, INPUT_RANGES } from '../../utils/face/inputTensors';
-import { roundTo } from '../../utils/face/numbers';
+import { roundTo } from '../../utils/numbers';
 import { createFaceLocator } from './faceLocator';
 
 const LANDMARK_DECIMAL_COUNT = 4;

@@ -1,3 +1,5 @@
+import { getMean } from '../../utils/numbers';
+
 /** Hand-picked rectangles of the `astronaut` test photo, in its pixels. */
 export const ASTRONAUT_SIZE = { width: 600, height: 720 };
 export const AREAS = {
@@ -27,10 +29,7 @@ export function readArea({ pixels, width }, area) {
 /** @returns {number[]} The mean `[red, green, blue]` of `area`. */
 export function getMeanColor(image, area) {
   const colors = readArea(image, area);
-  return [0, 1, 2].map(
-    channel =>
-      colors.reduce((sum, color) => sum + color[channel], 0) / colors.length
-  );
+  return [0, 1, 2].map(channel => getMean(colors.map(color => color[channel])));
 }
 
 /** @returns {number} The distance between the mean colours of `area` in two images. */

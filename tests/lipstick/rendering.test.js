@@ -3,9 +3,9 @@ import sharp from 'sharp';
 import { createFaceAdapters } from '../../dev/node/createFaceAdapters';
 import { createModelRunner } from '../../services/face/modelRunner';
 import { createLipstickService } from '../../services/lipstick';
-import { getMean } from '../../utils/face/numbers';
 import { LIP_STYLES } from '../../utils/lipstick/lipLook';
 import { findLips } from '../../utils/lipstick/lipTracker';
+import { getMean } from '../../utils/numbers';
 import { buildPhoto } from '../support/photos';
 import {
   AREAS,

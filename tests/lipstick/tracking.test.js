@@ -4,9 +4,9 @@ import {
   getCropToImageMatrix,
   transformPoint,
 } from '../../utils/face/cropRegions';
-import { getMean } from '../../utils/face/numbers';
 import { MIDDLE_INDEX, MOUTH_SIZE } from '../../utils/lipstick/lipContours';
 import { createLipTracker, trackLips } from '../../utils/lipstick/lipTracker';
+import { getMean } from '../../utils/numbers';
 import { buildPhoto } from '../support/photos';
 import { decodeFrame, shiftFrame } from './frames';
 

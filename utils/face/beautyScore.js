@@ -1,3 +1,5 @@
+import { getSum } from '../numbers';
+
 /**
  * @typedef {object} ScoreInputs
  * @property {number} symmetry From 0 to 100.
@@ -39,5 +41,5 @@ export function getScoreComponents({
 export function computeBeautyScore(inputs) {
   const points = getScoreComponents(inputs).map(component => component.points);
   if (points.includes(null)) return null;
-  return Math.round(points.reduce((sum, value) => sum + value));
+  return Math.round(getSum(points));
 }

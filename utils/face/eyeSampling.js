@@ -1,12 +1,12 @@
 // Light and focus are read from the eyes: the white of the eye has nearly the
 // same colour in everyone, so neither estimate follows the person's skin.
+import { clamp, getMean } from '../numbers';
 import {
   getImageToCropMatrix,
   getLandmarkRegion,
   transformPoint,
 } from './cropRegions';
 import { getCenter, getDistance, LANDMARKS, MIRROR_INDICES } from './faceMesh';
-import { getMean } from './numbers';
 
 export const EYE_CROP_SIZE = 48;
 
@@ -81,7 +81,7 @@ function getSamplePoints(lidPairs) {
 
 function getPixelOffset(point) {
   const [column, row] = point.map(value =>
-    Math.min(EYE_CROP_SIZE - 1, Math.max(0, Math.floor(value)))
+    clamp(Math.floor(value), 0, EYE_CROP_SIZE - 1)
   );
   return 4 * (row * EYE_CROP_SIZE + column);
 }

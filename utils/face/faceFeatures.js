@@ -1,5 +1,5 @@
+import { getMean, toDegrees } from '../numbers';
 import { getDistance, LANDMARKS } from './faceMesh';
-import { getMean, toDegrees } from './numbers';
 
 /** The limits split the London Set into thirds. */
 const FEATURE_SCALES = {

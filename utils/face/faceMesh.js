@@ -1,6 +1,6 @@
 // Landmark indices are those of MediaPipe's face mesh.
 import canonicalMesh from '../../assets/models/canonical_mesh.json';
-import { getMean } from './numbers';
+import { getMean } from '../numbers';
 
 /** An average face as `[x, y, z]` in centimetres: x right, y down, z away. */
 export const CANONICAL_VERTICES = canonicalMesh.vertices;

@@ -1,6 +1,6 @@
+import { roundTo } from '../numbers';
 import { classifyFeatures } from './faceFeatures';
 import { classifyFaceShape, computeShapeRatios } from './faceShape';
-import { roundTo } from './numbers';
 import { computeGoldenDeviationPct, computeProportions } from './proportions';
 import { computeSymmetry } from './symmetry';
 

@@ -1,6 +1,6 @@
 import yawPattern from '../../assets/models/yaw_pattern.json';
+import { toDegrees } from '../numbers';
 import { CANONICAL_VERTICES, LANDMARKS } from './faceMesh';
-import { toDegrees } from './numbers';
 import { fitSimilarity } from './similarityFit';
 
 /**

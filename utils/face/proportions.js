@@ -1,5 +1,5 @@
+import { getMean } from '../numbers';
 import { getDistance, LANDMARKS } from './faceMesh';
-import { getMean } from './numbers';
 
 export const GOLDEN_RATIO = 1.618;
 

@@ -1,10 +1,10 @@
+import { getMean } from '../numbers';
 import {
   CANONICAL_VERTICES,
   getDistance,
   LANDMARKS,
   MIRROR_INDICES,
 } from './faceMesh';
-import { getMean } from './numbers';
 
 const PENALTY_PER_EYE_DISTANCE = 400;
 const RIGHT_SIDE_INDICES = MIRROR_INDICES.filter(

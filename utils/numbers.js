@@ -1,5 +1,14 @@
+/** Returns `value`, limited to the range from `min` to `max`. */
+export function clamp(value, min, max) {
+  return Math.min(max, Math.max(min, value));
+}
+
+export function getSum(values) {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
 export function getMean(values) {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
+  return getSum(values) / values.length;
 }
 
 export function roundTo(value, decimalCount) {
