@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { CaptureFlow } from '../components/capture/CaptureFlow';
 import { useHistoryScans } from '../stores/recordStore';
+import { listUsableScans } from '../utils/scanHistory';
 
 export default function CaptureScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const kind = useLocalSearchParams().kind === 'skin' ? 'skin' : 'face';
-  const previousScan = useHistoryScans().find(
-    scan => scan.kind === kind && scan.analysisStatus !== 'rejected'
-  );
+  const [previousScan] = listUsableScans(useHistoryScans(), kind);
   return (
     <CaptureFlow
       kind={kind}

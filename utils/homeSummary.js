@@ -1,35 +1,23 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import { computeMetricDelta, METRICS } from './metrics';
-import { isWithinTolerance } from './tolerances';
+import { getMetricChange } from './metricChange';
+import { METRICS } from './metrics';
+import { listUsableScans } from './scanHistory';
 
 const SKIN_SCAN_INTERVAL_DAYS = 7;
-
-const listUsableScans = (scans, kind) =>
-  scans.filter(
-    scan => scan.kind === kind && scan.analysisStatus !== 'rejected'
-  );
 
 function findChange(metric, [scan, ...olderScans]) {
   const previousScan = olderScans.find(
     older => metric.readValue(older) !== null
   );
-  const delta = previousScan
-    ? computeMetricDelta(metric, previousScan, scan)
-    : null;
-  if (delta === null) return null;
-  return {
-    delta,
-    since: previousScan.capturedAt,
-    isBeyondTolerance: !isWithinTolerance(metric.name, delta),
-  };
+  return getMetricChange(metric, previousScan, scan);
 }
 
 /**
  * @typedef {object} HomeSummary
  * @property {object} scan the scan that the card opens
  * @property {import('./metrics').Metric} metric the metric in the ring
- * @property {{ delta: number, since: string, isBeyondTolerance: boolean } | null} change
+ * @property {import('./metricChange').MetricChange | null} change
  *   against the previous scan that has a value
  * @property {{ metric: import('./metrics').Metric, value: number | null }[]} details
  */

@@ -14,6 +14,18 @@ export function isComparable(scan) {
 }
 
 /**
+ * Returns the scans of `kind` that are complete or pending, in their order.
+ *
+ * @param {Scan[]} scans
+ * @param {'face' | 'skin'} kind
+ */
+export function listUsableScans(scans, kind) {
+  return scans.filter(
+    scan => scan.kind === kind && scan.analysisStatus !== 'rejected'
+  );
+}
+
+/**
  * Returns the complete scans that have `metric`, oldest first.
  *
  * @param {Scan[]} scans

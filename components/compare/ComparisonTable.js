@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { getDisplayedShape } from '../../utils/displayedShape';
-import { computeMetricDelta } from '../../utils/metrics';
+import { getMetricChange } from '../../utils/metricChange';
 import { colors, spacing } from '../../utils/theme';
-import { isWithinTolerance } from '../../utils/tolerances';
 import { AppText } from '../AppText';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
@@ -21,8 +20,12 @@ function Cell(props) {
 function MetricRow({ metric, oldScan, newScan }) {
   const { t } = useTranslation();
   const { formatDelta, formatMetric } = useFormatters();
-  const delta = computeMetricDelta(metric, oldScan, newScan);
-  const isNormal = isWithinTolerance(metric.name, delta);
+  const { delta, isBeyondTolerance } = getMetricChange(
+    metric,
+    oldScan,
+    newScan
+  );
+  const isNormal = !isBeyondTolerance;
   const text = {
     metric: t(`metrics.${metric.name}`),
     before: formatMetric(metric, metric.readValue(oldScan)),

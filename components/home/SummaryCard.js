@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useChangeLabel } from '../../hooks/useChangeLabel';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { getDisplayedShape } from '../../utils/displayedShape';
@@ -19,26 +20,22 @@ function describeScan({ face }, day, t) {
     : t('home.skinCaption', { day });
 }
 
-function StatusChip({ value, change }) {
+function StatusChip({ metric, value, change }) {
   const { t } = useTranslation();
-  const { formatDate, formatDelta } = useFormatters();
+  const { formatDate } = useFormatters();
+  const changeLabel = useChangeLabel(metric, change);
   if (value === null) {
     const label = t('common.pendingAnalysis');
     return <Chip variant='white' icon='time-outline' label={label} />;
   }
   if (!change) return null;
 
-  const date = formatDate(change.since);
   if (!change.isBeyondTolerance) {
+    const date = formatDate(change.since);
     return <Chip variant='white' label={t('home.steadySince', { date })} />;
   }
-  return (
-    <Chip
-      variant='white'
-      icon={change.delta > 0 ? 'arrow-up' : 'arrow-down'}
-      label={t('home.changeSince', { delta: formatDelta(change.delta), date })}
-    />
-  );
+  const icon = change.delta > 0 ? 'arrow-up' : 'arrow-down';
+  return <Chip variant='white' icon={icon} label={changeLabel} />;
 }
 
 function DetailValue({ metric, value }) {
@@ -83,7 +80,7 @@ export function SummaryCard({ scan, metric, change, details }) {
           <AppText variant={isCompact ? 'subtitle' : 'title'}>
             {t(`home.latest.${metric.name}`)}
           </AppText>
-          <StatusChip value={value} change={change} />
+          <StatusChip metric={metric} value={value} change={change} />
         </View>
       </View>
       <Divider style={styles.divider} />

@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useChangeLabel } from '../../hooks/useChangeLabel';
 import { useFormatters } from '../../hooks/useFormatters';
-import { computeMetricDelta } from '../../utils/metrics';
+import { getMetricChange } from '../../utils/metricChange';
 import { colors, spacing } from '../../utils/theme';
-import { isWithinTolerance, RETAKE_TOLERANCES } from '../../utils/tolerances';
+import { RETAKE_TOLERANCES } from '../../utils/tolerances';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -14,20 +15,13 @@ import { TrendChart } from './TrendChart';
 
 function ChangeSummary({ metric, firstScan, scan }) {
   const { t } = useTranslation();
-  const { formatDate, formatDelta } = useFormatters();
-  if (scan === firstScan) {
-    return <AppText variant='caption'>{t('tracker.firstScan')}</AppText>;
-  }
-  const delta = computeMetricDelta(metric, firstScan, scan);
-  const date = formatDate(firstScan.capturedAt);
+  const label = useChangeLabel(
+    metric,
+    getMetricChange(metric, firstScan, scan)
+  );
   return (
     <AppText variant='caption'>
-      {isWithinTolerance(metric.name, delta)
-        ? t('tracker.steadySince', { date })
-        : t('tracker.changeSince', {
-            delta: formatDelta(delta, metric.decimals),
-            date,
-          })}
+      {scan === firstScan ? t('tracker.firstScan') : label}
     </AppText>
   );
 }
