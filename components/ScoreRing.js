@@ -10,10 +10,10 @@ import Animated, {
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
 
 import { useFormatters } from '../hooks/useFormatters';
+import { MAX_SCORE } from '../utils/metrics';
 import { colors, gradients } from '../utils/theme';
 import { AppText } from './AppText';
 
-const MAX_SCORE = 100;
 const STROKE_WIDTH = 6;
 const FILL_TIMING = { duration: 800, easing: Easing.out(Easing.cubic) };
 

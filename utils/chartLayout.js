@@ -1,8 +1,7 @@
-import { roundMetricValue } from './metrics';
+import { MAX_SCORE, roundMetricValue } from './metrics';
 import { RETAKE_TOLERANCES } from './tolerances';
 
 const STEP_MULTIPLIERS = [1, 2, 5, 10];
-const MAX_SCORE = 100;
 
 /** Returns the smallest round step that is at least `minStep`. */
 function getRoundStep(minStep) {

@@ -8,6 +8,9 @@
  *   is pending, and for a scan of the other kind
  */
 
+/** The upper end of the scale of every score. */
+export const MAX_SCORE = 100;
+
 function defineMetric(name, kind, { decimals = 0, isPercent = false } = {}) {
   const readValue = scan => scan[kind]?.[name] ?? null;
   return { name, kind, decimals, isPercent, readValue };

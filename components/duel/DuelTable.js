@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { getDisplayedShape } from '../../utils/displayedShape';
+import { isMixedShape } from '../../utils/displayedShape';
 import { getDuelOutcome } from '../../utils/duel';
 import { colors, radii, sizes, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
@@ -56,8 +56,8 @@ function Row({ metric, first, second, winner, variant }) {
 export function DuelTable({ scans, metrics }) {
   const { t } = useTranslation();
   const { formatMetric } = useFormatters();
-  const hasMixedShape = Object.values(scans).some(
-    scan => getDisplayedShape(scan.face) === 'mixed'
+  const hasMixedShape = Object.values(scans).some(scan =>
+    isMixedShape(scan.face)
   );
   return (
     <ListGroup dividerInset={0}>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLandmarks } from '../../hooks/useCaptureFiles';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { getDisplayedShape } from '../../utils/displayedShape';
+import { isMixedShape } from '../../utils/displayedShape';
 import { METRICS } from '../../utils/metrics';
 import { clamp } from '../../utils/numbers';
 import { colors, spacing } from '../../utils/theme';
@@ -38,7 +38,7 @@ function ShapeChip({ face }) {
   return (
     <Chip
       label={
-        getDisplayedShape(face) === 'mixed'
+        isMixedShape(face)
           ? shape
           : t('result.shapeConfidence', { shape, confidence })
       }

@@ -4,14 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { METRICS } from '../../utils/metrics';
+import { MAX_SCORE, METRICS } from '../../utils/metrics';
 import { getLevel } from '../../utils/metricLevels';
 import { colors, gradients, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ChangeChip } from './ChangeChip';
 
-const MAX_VALUE = 100;
 const RADIUS = 54;
 const STROKE_WIDTH = 8;
 const WIDTH = 2 * RADIUS + STROKE_WIDTH;
@@ -31,7 +30,7 @@ function SymmetryGauge({ symmetry }) {
   const text = {
     label: t('metrics.symmetry'),
     value: formatMetric(METRICS.symmetry, symmetry),
-    max: MAX_VALUE,
+    max: MAX_SCORE,
   };
   return (
     <View
@@ -51,7 +50,7 @@ function SymmetryGauge({ symmetry }) {
         <Path
           {...ARC}
           stroke={`url(#${gradientId})`}
-          strokeDasharray={[(ARC_LENGTH * symmetry) / MAX_VALUE, ARC_LENGTH]}
+          strokeDasharray={[(ARC_LENGTH * symmetry) / MAX_SCORE, ARC_LENGTH]}
         />
       </Svg>
       <AppText variant='score' allowFontScaling={false} style={styles.value}>
