@@ -7,12 +7,13 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
+import Svg, { Circle, Defs } from 'react-native-svg';
 
 import { useFormatters } from '../hooks/useFormatters';
 import { MAX_SCORE } from '../utils/metrics';
-import { colors, gradients } from '../utils/theme';
+import { colors } from '../utils/theme';
 import { AppText } from './AppText';
+import { RoseGradient } from './RoseGradient';
 
 const STROKE_WIDTH = 6;
 const FILL_TIMING = { duration: 800, easing: Easing.out(Easing.cubic) };
@@ -65,10 +66,7 @@ export function ScoreRing({
     >
       <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
         <Defs>
-          <LinearGradient id={gradientId} x1='1' y1='0' x2='0' y2='0'>
-            <Stop offset='0' stopColor={gradients.rose[0]} />
-            <Stop offset='1' stopColor={gradients.rose[1]} />
-          </LinearGradient>
+          <RoseGradient id={gradientId} x1='1' y1='0' x2='0' y2='0' />
         </Defs>
         <Circle {...circle} stroke={trackColor} strokeWidth={STROKE_WIDTH} />
         {value !== null && (

@@ -8,10 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  useBottomInset,
-  useTabBarClearance,
-} from '../hooks/useTabBarClearance';
+import { useBottomPadding } from '../hooks/useTabBarClearance';
 import { colors, sizes, spacing } from '../utils/theme';
 
 function LightStatusBar() {
@@ -48,9 +45,7 @@ export function Screen({
   children,
 }) {
   const paddingTop = Math.max(useSafeAreaInsets().top, spacing.sm);
-  const bottomInset = useBottomInset();
-  const tabBarClearance = useTabBarClearance();
-  const paddingBottom = hasTabBar ? tabBarClearance : bottomInset;
+  const paddingBottom = useBottomPadding(hasTabBar);
 
   return (
     <View style={[styles.screen, isDark && styles.darkScreen]}>

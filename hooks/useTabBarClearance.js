@@ -11,3 +11,10 @@ export function useBottomInset() {
 export function useTabBarClearance() {
   return useBottomInset() + sizes.tabBar + spacing.md;
 }
+
+/** @returns {number} bottom padding of a screen with or without the tab bar */
+export function useBottomPadding(hasTabBar) {
+  const bottomInset = useBottomInset();
+  const tabBarClearance = useTabBarClearance();
+  return hasTabBar ? tabBarClearance : bottomInset;
+}

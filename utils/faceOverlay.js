@@ -1,5 +1,6 @@
 // Geometry of the drawings over a face. Numbers are landmark indices.
 import { MIRROR_INDICES } from './face/faceMesh';
+import { getCoverScale } from './photoFraming';
 
 /** @typedef {[number, number]} Point */
 
@@ -103,7 +104,7 @@ export function createLoopPath(points) {
  * @returns {Point}
  */
 export function mapPointToPreview([x, y], { photo, view, isMirrored }) {
-  const scale = Math.max(view.width / photo.width, view.height / photo.height);
+  const scale = getCoverScale(photo, view);
   const offsetX = (x - 0.5) * photo.width * scale;
   return [
     view.width / 2 + (isMirrored ? -offsetX : offsetX),

@@ -6,6 +6,11 @@ import { clamp } from './numbers';
 /** Landmarks end at mid-forehead, so the head's centre is above their box's. */
 const HEAD_CENTER_Y = 0.38;
 
+/** Returns the smallest scale at which `photo` covers `view`. */
+export function getCoverScale(photo, view) {
+  return Math.max(view.width / photo.width, view.height / photo.height);
+}
+
 /**
  * Scales and positions a photo so that it covers a view, with the head as
  * close to the view's centre as the photo's edges allow.
@@ -19,15 +24,11 @@ const HEAD_CENTER_Y = 0.38;
  * @returns {Box} the whole photo's rectangle in view coordinates
  */
 export function computePhotoFrame({ view, photo, faceBox, zoom }) {
-  const coverScale = Math.max(
-    view.width / photo.width,
-    view.height / photo.height
-  );
   const faceFitScale = Math.min(
     view.width / (faceBox.width * photo.width),
     view.height / (faceBox.height * photo.height)
   );
-  const scale = Math.max(coverScale, zoom * faceFitScale);
+  const scale = Math.max(getCoverScale(photo, view), zoom * faceFitScale);
   const width = photo.width * scale;
   const height = photo.height * scale;
   const headX = (faceBox.x + faceBox.width / 2) * width;

@@ -90,3 +90,12 @@ export const surface = {
   borderWidth: 1,
   boxShadow: shadows.card,
 };
+
+/** Returns the corners of an arch-shaped photo that is `width` points wide. */
+export function getArchStyle(width) {
+  return {
+    borderRadius: radii.card,
+    borderTopStartRadius: width / 2,
+    borderTopEndRadius: width / 2,
+  };
+}

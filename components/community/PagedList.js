@@ -8,10 +8,7 @@ import {
   View,
 } from 'react-native';
 
-import {
-  useBottomInset,
-  useTabBarClearance,
-} from '../../hooks/useTabBarClearance';
+import { useBottomPadding } from '../../hooks/useTabBarClearance';
 import { colors, spacing } from '../../utils/theme';
 import { Button } from '../Button';
 import { CommunityOfflineBanner } from './CommunityOfflineBanner';
@@ -60,9 +57,7 @@ export function PagedList({
   ...props
 }) {
   const [isRefreshing, setRefreshing] = useState(false);
-  const tabBarClearance = useTabBarClearance();
-  const bottomInset = useBottomInset();
-  const paddingBottom = hasTabBar ? tabBarClearance : bottomInset;
+  const paddingBottom = useBottomPadding(hasTabBar);
 
   async function refreshList() {
     setRefreshing(true);

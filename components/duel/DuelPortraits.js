@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DUEL_SIDES } from '../../utils/duel';
-import { radii, spacing } from '../../utils/theme';
+import { getArchStyle, spacing } from '../../utils/theme';
 import { Chip } from '../Chip';
 import { ScanPhoto } from '../ScanPhoto';
 import { VersusBadge } from './VersusBadge';
@@ -11,16 +11,12 @@ import { VersusBadge } from './VersusBadge';
 /** Both photos in arches, with a trophy on the winner's label. */
 export function DuelPortraits({ scans, winner }) {
   const { t } = useTranslation();
-  const [archRadius, setArchRadius] = useState(0);
-  const archStyle = {
-    borderTopStartRadius: archRadius,
-    borderTopEndRadius: archRadius,
-  };
+  const [photoWidth, setPhotoWidth] = useState(0);
   return (
     <View
       style={styles.portraits}
       onLayout={({ nativeEvent: { layout } }) =>
-        setArchRadius((layout.width - spacing.md) / 4)
+        setPhotoWidth((layout.width - spacing.md) / 2)
       }
     >
       {DUEL_SIDES.map(side => (
@@ -28,7 +24,7 @@ export function DuelPortraits({ scans, winner }) {
           <ScanPhoto
             scan={scans[side]}
             zoom={0.68}
-            style={[styles.photo, archStyle]}
+            style={[styles.photo, getArchStyle(photoWidth)]}
           />
           <Chip
             variant={side === winner ? 'filled' : 'floating'}
@@ -46,6 +42,6 @@ export function DuelPortraits({ scans, winner }) {
 const styles = StyleSheet.create({
   portraits: { flexDirection: 'row', gap: spacing.md },
   side: { flex: 1 },
-  photo: { width: '100%', aspectRatio: 0.7, borderRadius: radii.card },
+  photo: { width: '100%', aspectRatio: 0.7 },
   label: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center' },
 });

@@ -5,7 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsScoreHidden } from '../../stores/settingsStore';
 import { METRICS } from '../../utils/metrics';
-import { colors, gradients, radii, spacing } from '../../utils/theme';
+import {
+  colors,
+  getArchStyle,
+  gradients,
+  radii,
+  spacing,
+} from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Wordmark } from '../brand/Wordmark';
 import { Chip } from '../Chip';
@@ -82,9 +88,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderWidth: 4,
     borderColor: colors.card,
-    borderRadius: radii.card,
-    borderTopStartRadius: PHOTO_WIDTH / 2,
-    borderTopEndRadius: PHOTO_WIDTH / 2,
+    ...getArchStyle(PHOTO_WIDTH),
   },
   photo: { width: PHOTO_WIDTH, aspectRatio: 0.8 },
   shape: { alignSelf: 'center', marginTop: -spacing.lg },

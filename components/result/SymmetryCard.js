@@ -1,14 +1,15 @@
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Defs, Path } from 'react-native-svg';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { MAX_SCORE, METRICS } from '../../utils/metrics';
 import { getLevel } from '../../utils/metricLevels';
-import { colors, gradients, spacing } from '../../utils/theme';
+import { colors, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { RoseGradient } from '../RoseGradient';
 import { ChangeChip } from './ChangeChip';
 
 const RADIUS = 54;
@@ -41,10 +42,7 @@ function SymmetryGauge({ symmetry }) {
     >
       <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
         <Defs>
-          <LinearGradient id={gradientId}>
-            <Stop offset='0' stopColor={gradients.rose[0]} />
-            <Stop offset='1' stopColor={gradients.rose[1]} />
-          </LinearGradient>
+          <RoseGradient id={gradientId} />
         </Defs>
         <Path {...ARC} stroke={colors.inset} />
         <Path

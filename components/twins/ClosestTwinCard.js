@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { colors, radii, spacing } from '../../utils/theme';
+import { colors, getArchStyle, radii, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { RemotePhoto } from '../community/RemotePhoto';
@@ -70,9 +70,7 @@ const styles = StyleSheet.create({
     aspectRatio: 0.76,
     borderWidth: 3,
     borderColor: colors.card,
-    borderRadius: radii.card,
-    borderTopStartRadius: PHOTO_WIDTH / 2,
-    borderTopEndRadius: PHOTO_WIDTH / 2,
+    ...getArchStyle(PHOTO_WIDTH),
   },
   badge: {
     alignItems: 'center',

@@ -3,12 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../stores/servicesContext';
-import { colors, radii, spacing } from '../../utils/theme';
+import { colors, getArchStyle, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ConsentForm } from '../community/ConsentForm';
 import { Notice } from '../Notice';
 import { ScanPhoto } from '../ScanPhoto';
+
+const PHOTO_WIDTH = 132;
 
 /**
  * Shows `scan` and asks for consent to make it the user's twin profile.
@@ -49,12 +51,10 @@ export function TwinOptIn({ scan, onDone }) {
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: spacing.sm },
   photo: {
-    width: 132,
+    width: PHOTO_WIDTH,
     height: 165,
     borderWidth: 3,
     borderColor: colors.card,
-    borderRadius: radii.card,
-    borderTopStartRadius: 66,
-    borderTopEndRadius: 66,
+    ...getArchStyle(PHOTO_WIDTH),
   },
 });
