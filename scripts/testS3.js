@@ -1,5 +1,5 @@
 // Runs the API tests against two instances that share a database and an S3
-// bucket. `rclone serve s3` offers each test's directory as its bucket.
+// bucket. `rclone serve s3` keeps each test's bucket in a directory.
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
@@ -20,8 +20,8 @@ async function spawnRclone({ directory, address, secretKey }) {
   const args = [
     ...['serve', 's3', directory, '--addr', address],
     ...['--auth-key', `${ACCESS_KEY_ID},${secretKey}`],
-    // The tests create and inspect the directories behind rclone's back.
-    ...['--dir-cache-time', '0s', '--no-cleanup', '--log-level', 'CRITICAL'],
+    // Removing empty directories would race with concurrent uploads.
+    ...['--no-cleanup', '--log-level', 'CRITICAL'],
   ];
   const rclone = spawn('rclone', args, { stdio: 'inherit' });
   await once(rclone, 'spawn').catch(error => {
@@ -44,6 +44,9 @@ runCommand(COMMAND, async filters => {
       AWS_SECRET_ACCESS_KEY: secretKey,
       AWS_ENDPOINT: `http://${address}`,
       AWS_ALLOW_HTTP: 'true',
+      RCLONE_S3_PROVIDER: 'Rclone',
+      RCLONE_S3_ENV_AUTH: 'true',
+      RCLONE_S3_ENDPOINT: `http://${address}`,
     });
   } finally {
     rclone?.kill();
