@@ -1,7 +1,5 @@
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
-
 import { useServices } from '../stores/servicesContext';
+import { useOnForeground } from './useOnForeground';
 
 const PERMISSION_OPTIONS = { request: true };
 
@@ -16,12 +14,7 @@ export function useCameraPermission() {
   const [permission, , readPermission] =
     useCameraPermissions(PERMISSION_OPTIONS);
 
-  useEffect(() => {
-    const listener = AppState.addEventListener('change', appState => {
-      if (appState === 'active') readPermission();
-    });
-    return () => listener.remove();
-  }, [readPermission]);
+  useOnForeground(readPermission);
 
   if (!permission) return 'undetermined';
   return permission.granted ? 'granted' : 'denied';

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '../stores/servicesContext';
+import { useOnForeground } from './useOnForeground';
 
 const LOADING = { status: 'loading' };
 
@@ -42,12 +43,9 @@ export function useLipCamera() {
 
   // The user may come back from Settings with the permission granted. Android's
   // own prompt also leaves the foreground, so this check never prompts.
-  useEffect(() => {
-    if (camera.status !== 'denied') return undefined;
-    return subscribeToAppState(appState => {
-      if (appState === 'active') prepareCamera({ canPrompt: false });
-    });
-  }, [camera.status, prepareCamera]);
+  useOnForeground(() => {
+    if (camera.status === 'denied') prepareCamera({ canPrompt: false });
+  });
 
   return {
     ...camera,

@@ -1,15 +1,11 @@
 import { isToday } from 'date-fns/isToday';
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useState } from 'react';
+
+import { useOnForeground } from './useOnForeground';
 
 /** @returns {Date} today; updated when the app resumes on a later day */
 export function useToday() {
   const [today, setToday] = useState(() => new Date());
-  useEffect(() => {
-    const listener = AppState.addEventListener('change', () =>
-      setToday(date => (isToday(date) ? date : new Date()))
-    );
-    return () => listener.remove();
-  }, []);
+  useOnForeground(() => setToday(date => (isToday(date) ? date : new Date())));
   return today;
 }
