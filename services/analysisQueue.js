@@ -1,7 +1,9 @@
 import { computeBeautyScore } from '../utils/face/beautyScore';
 import { requestAnalysis } from './analysisApi';
-import { isTransientError } from './apiError';
+import { ApiError, isRefusal, isTransientError } from './apiError';
 import { createRetryWorker } from './retryWorker';
+
+const INPUT_REFUSAL_STATUSES = [400, 413, 422];
 
 function isAwaitingAnalysis(record) {
   return (
@@ -24,7 +26,8 @@ function getResultFields(record, response) {
 
 /**
  * Completes pending analyses. The records are the queue, so it survives a
- * restart. A 422 is final; every other failure is retried.
+ * restart. A refusal of the input and a missing photo are final; every other
+ * failure is retried.
  */
 export function createAnalysisQueue({
   api,
@@ -47,6 +50,19 @@ export function createAnalysisQueue({
     return { kind: record.kind, ...crop };
   }
 
+  /** @returns {Promise<string | null>} Null when a retry can succeed. */
+  async function getRejectionReason(record, error) {
+    if (!(error instanceof ApiError)) {
+      return (await captureFiles.hasPhoto(record.id))
+        ? null
+        : 'unreadable_image';
+    }
+    if (!isRefusal(error) || !INPUT_REFUSAL_STATUSES.includes(error.status)) {
+      return null;
+    }
+    return error.status === 422 ? error.code : 'scan_failed';
+  }
+
   async function requestOutcome(record) {
     try {
       const response = await requestAnalysis(api, await createInput(record));
@@ -56,8 +72,9 @@ export function createAnalysisQueue({
         ...getResultFields(record, response),
       };
     } catch (error) {
-      if (error.status === 422) {
-        return { analysisStatus: 'rejected', rejectionReason: error.code };
+      const rejectionReason = await getRejectionReason(record, error);
+      if (rejectionReason) {
+        return { analysisStatus: 'rejected', rejectionReason };
       }
       throw error;
     }

@@ -25,6 +25,15 @@ export function isNetworkError(error) {
 export function isTransientError(error) {
   return (
     error instanceof ApiError &&
-    (error.status === null || error.status === 429 || error.status >= 500)
+    ([null, 408, 429].includes(error.status) || error.status >= 500)
+  );
+}
+
+/** Returns whether the server itself, and not a proxy, refused the request finally. */
+export function isRefusal(error) {
+  return (
+    error instanceof ApiError &&
+    !isTransientError(error) &&
+    error.code !== 'unexpected_response'
   );
 }

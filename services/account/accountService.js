@@ -28,6 +28,7 @@ export function createAccountService({
   /** Applies `getChanges(accountRecords)` for an account deleted elsewhere. */
   async function resolveDeletedAccount(getChanges) {
     const { userId } = session.store.getState().revocation;
+    exportFiles.removeAll();
     await sync.removeCheckpoint(userId);
     await records.applyChanges(() =>
       getChanges(records.list().filter(record => record.ownerId === userId))

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { createSerialQueue } from '../../utils/serialQueue';
-import { isTransientError } from '../apiError';
+import { isRefusal } from '../apiError';
 import { createRetryWorker } from '../retryWorker';
 import { parseStoredJson } from '../storedJson';
 
@@ -63,8 +63,8 @@ export function createSessionClosure({
     if (session.store.getState().token === closure.token) {
       await session.end();
     }
+    exportFiles.removeAll();
     if (closure.isDeletion) {
-      exportFiles.removeAll();
       await eraseRecords(closure);
       store.setState({ deletionStatus: 'pending' });
     }
@@ -79,7 +79,7 @@ export function createSessionClosure({
         : api.request('POST', '/auth/sign-out', { token }));
       return true;
     } catch (error) {
-      if (isTransientError(error)) {
+      if (!isRefusal(error)) {
         throw error;
       }
       // This is the answer to a repeat of a deletion whose reply was lost.

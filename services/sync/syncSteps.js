@@ -1,20 +1,11 @@
-import { ApiError, isTransientError } from '../apiError';
+import { isRefusal, isTransientError } from '../apiError';
 import { isUploadable } from './outbox';
 
 const DELETION_BATCH_SIZE = 200;
 
 /** Returns whether `error` would also fail every later request of the run. */
 function isRunError(error) {
-  return isTransientError(error) || [401, 408].includes(error.status);
-}
-
-/** Returns whether the server itself, and not a proxy, refused the record. */
-function isRefusal(error) {
-  return (
-    error instanceof ApiError &&
-    !isRunError(error) &&
-    error.code !== 'unexpected_response'
-  );
+  return isTransientError(error) || error.status === 401;
 }
 
 /**
@@ -83,7 +74,7 @@ export function createSyncSteps({ checkpoints, records }) {
     try {
       return await resource.upload(run, record);
     } catch (error) {
-      if (!isRefusal(error)) {
+      if (isRunError(error) || !isRefusal(error)) {
         throw error;
       }
       if (error.status === 410) {

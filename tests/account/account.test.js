@@ -39,6 +39,14 @@ describe('sign-out', () => {
     expect(listIds(phone.server.scans.listRecords())).toEqual([scan.id]);
   });
 
+  test('removes the account’s export archive', async () => {
+    await phone.dataExport.createArchive({ includesServer: false });
+
+    await phone.sessionClosure.signOut();
+
+    expect(phone.adapters.exportFiles.chunks).toHaveLength(0);
+  });
+
   test('revokes the token after a restart', async () => {
     phone.fakeApi.setHandler('POST /auth/sign-out', () => ({ status: 204 }));
     await phone.sessionClosure.signOut();
@@ -113,6 +121,16 @@ describe('account deletion', () => {
     expect(phone.records.list()).toEqual([]);
   });
 
+  test('stays pending after an error page of a proxy', async () => {
+    const fetch = async () => new Response('<html>', { status: 404 });
+    const services = await loadServices({ ...phone.adapters, fetch });
+    await services.sessionClosure.deleteAccount();
+
+    await expect(services.sessionClosure.sendPending()).rejects.toThrow();
+
+    expect(getDeletionStatus(services)).toBe('pending');
+  });
+
   test('reports that an expired session deleted nothing on the server', async () => {
     refuseSession('DELETE /me', 'unauthorized');
     await phone.sessionClosure.deleteAccount();
@@ -147,6 +165,14 @@ describe('an account deleted elsewhere', () => {
 
     expect(phone.adapters.files.listPaths()).toEqual([]);
     expect(await phone.adapters.keyValueStore.getAllKeys()).toEqual([]);
+  });
+
+  test('leaves no export archive after it is erased', async () => {
+    await phone.dataExport.createArchive({ includesServer: false });
+
+    await restarted.account.eraseDeletedAccount();
+
+    expect(phone.adapters.exportFiles.chunks).toHaveLength(0);
   });
 
   test('can be kept as guest scans', async () => {

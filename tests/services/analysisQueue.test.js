@@ -68,6 +68,45 @@ test('a 422 is final and keeps its reason', async () => {
   expect(fakeApi.requests).toHaveLength(1);
 });
 
+test.each([
+  [400, 'invalid_request'],
+  [413, 'payload_too_large'],
+])(
+  'a %i is final, because the same input would fail again',
+  async (status, code) => {
+    fakeApi.setHandler(ROUTE, () => createErrorResponse(status, code));
+    const id = await storePendingScan();
+
+    await services.analysis.analyzeRecord(id);
+
+    expect(services.records.get(id)).toMatchObject({
+      analysisStatus: 'rejected',
+      rejectionReason: 'scan_failed',
+    });
+  }
+);
+
+test('a 422 from a proxy leaves the scan pending', async () => {
+  const fetch = async () => new Response('<html>', { status: 422 });
+  services = await loadServices({ ...services.adapters, fetch });
+  const id = await storePendingScan();
+
+  await expect(services.analysis.analyzeRecord(id)).rejects.toThrow();
+
+  expect(services.records.get(id).analysisStatus).toBe('pending');
+});
+
+test('a scan without its photo is rejected instead of retried', async () => {
+  const id = await storePendingScan({ hasFiles: false });
+
+  await services.analysis.analyzeRecord(id);
+
+  expect(services.records.get(id)).toMatchObject({
+    analysisStatus: 'rejected',
+    rejectionReason: 'unreadable_image',
+  });
+});
+
 test('a pending scan finishes after a restart', async () => {
   const id = await storePendingScan();
   services = await loadServices(services.adapters);
@@ -116,9 +155,10 @@ test('an unreachable server is retried without a network event', async () => {
   expect((await waitForOutcome(id)).analysisStatus).toBe('complete');
 });
 
-test('a scan with missing files blocks no other scan', async () => {
+test('a scan with missing landmarks blocks no other scan', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
-  await storePendingScan({ hasFiles: false });
+  const faultyId = await storePendingScan({ hasFiles: false });
+  await services.captureFiles.writePhoto(faultyId, Uint8Array.of(0xff, 0xd8));
   const id = await storePendingScan();
 
   startWorkers(services);
