@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { MD3LightTheme, PaperProvider } from 'react-native-paper';
 
+import { useRetryQueriesOnReconnect } from '../hooks/queryRetry';
 import { useLanguage } from '../hooks/useLanguage';
 import { useOverlayStore } from '../stores/overlayStore';
 import { colors } from '../utils/theme';
@@ -30,6 +31,7 @@ const PAPER_THEME = {
 /** The providers, layout direction and overlay hosts around every screen. */
 export function AppShell({ children }) {
   const [queryClient] = useState(() => new QueryClient());
+  useRetryQueriesOnReconnect(queryClient);
   const direction = useLanguage().isRtl ? 'rtl' : 'ltr';
   const hasOpenOverlay = useOverlayStore(state => state.openCount > 0);
   return (

@@ -1,15 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../stores/servicesContext';
+import { RETRY_QUERY_OPTIONS } from './queryRetry';
 
-const RETRY_INTERVAL_MS = 10_000;
-
-/** A record's files never change, and local ones need no network. */
-const FILE_QUERY_OPTIONS = {
-  staleTime: Infinity,
-  networkMode: 'always',
-  retry: false,
-};
+/** A record's files never change. */
+const FILE_QUERY_OPTIONS = { ...RETRY_QUERY_OPTIONS, staleTime: Infinity };
 
 /**
  * Returns the URI of a record's photo, or null while it loads or cannot be
@@ -25,7 +20,6 @@ export function usePhotoUri(record) {
     queryKey: ['photoUri', record?.id],
     queryFn: () => captureFiles.getPhotoUri(record),
     enabled: Boolean(record?.photo),
-    refetchInterval: query => (query.state.data ? false : RETRY_INTERVAL_MS),
   });
   return data ?? null;
 }

@@ -1,18 +1,9 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { isTransientError } from '../services/apiError';
+import { RETRY_QUERY_OPTIONS } from './queryRetry';
 
-const RETRY_INTERVAL_MS = 5000;
-
-/** A failure shows at once, and the query repeats until the server answers. */
-const QUERY_OPTIONS = {
-  networkMode: 'always',
-  retry: false,
-  refetchOnWindowFocus: false,
-  refetchInterval: query =>
-    isTransientError(query.state.error) ? RETRY_INTERVAL_MS : false,
-};
+const QUERY_OPTIONS = { ...RETRY_QUERY_OPTIONS, refetchOnWindowFocus: false };
 
 /**
  * @param {unknown[]} queryKey

@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../stores/servicesContext';
-
-const RETRY_INTERVAL_MS = 5000;
+import { RETRY_QUERY_OPTIONS } from './queryRetry';
 
 /**
  * @returns {import('../types/api').components['schemas']['ClientConfig'] | null}
@@ -11,11 +10,10 @@ const RETRY_INTERVAL_MS = 5000;
 export function useServerConfig() {
   const { api } = useServices();
   const { data } = useQuery({
+    ...RETRY_QUERY_OPTIONS,
     queryKey: ['serverConfig'],
     queryFn: () => api.request('GET', '/config', { token: null }),
     staleTime: Infinity,
-    retry: false,
-    refetchInterval: query => (query.state.data ? false : RETRY_INTERVAL_MS),
   });
   return data ?? null;
 }

@@ -3,13 +3,22 @@ import { ApiError } from './apiError';
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 20_000;
 
-function getRetryDelayMs(error, failureCount) {
+/**
+ * Returns the exponential backoff, or the `Retry-After` of `error` if longer.
+ *
+ * @param {Error} error
+ * @param {number} failureCount
+ * @param {number} [jitterFactor] Multiplies the backoff.
+ */
+export function getRetryDelayMs(error, failureCount, jitterFactor = 1) {
   const backoffMs = Math.min(
     MAX_RETRY_DELAY_MS,
     FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1)
   );
-  const jitteredMs = backoffMs * (0.75 + Math.random() / 4);
-  return Math.max(jitteredMs, (error.retryAfterSeconds ?? 0) * 1000);
+  return Math.max(
+    backoffMs * jitterFactor,
+    (error.retryAfterSeconds ?? 0) * 1000
+  );
 }
 
 /**
@@ -38,7 +47,7 @@ export function createRetryWorker({ task, connectivity }) {
       console.warn('Background task failed', error);
     }
     failureCount += 1;
-    setTimer(getRetryDelayMs(error, failureCount));
+    setTimer(getRetryDelayMs(error, failureCount, 0.75 + Math.random() / 4));
   }
 
   async function runTask() {
@@ -77,7 +86,10 @@ export function createRetryWorker({ task, connectivity }) {
     start() {
       isStarted = true;
       const unsubscribe = connectivity.subscribeToReconnect(() => {
-        failureCount = 0;
+        // A response to the running task is no recovery: its next request can fail again.
+        if (!isRunning) {
+          failureCount = 0;
+        }
         schedule();
       });
       schedule();
