@@ -21,7 +21,7 @@ export function createLiveUpdates({
 }) {
   const listeners = new Set();
   let closeSocket = null;
-  let stopWorker = null;
+  let stopConnection = null;
   let hasMissedEvents = false;
 
   const publishEvent = event => listeners.forEach(listener => listener(event));
@@ -35,7 +35,7 @@ export function createLiveUpdates({
     ]);
     return new Promise(resolve => {
       let silenceTimer = null;
-      let wasStable = false;
+      let shouldBackOff = true;
 
       // A dead connection can take minutes to report its close event.
       function finishSocket(code) {
@@ -43,7 +43,7 @@ export function createLiveUpdates({
         socket.onopen = socket.onmessage = socket.onclose = null;
         socket.close();
         closeSocket = null;
-        resolve({ code, wasStable });
+        resolve({ code, shouldBackOff });
       }
 
       function restartSilenceTimer() {
@@ -51,7 +51,10 @@ export function createLiveUpdates({
         silenceTimer = setTimeout(finishSocket, SILENCE_TIMEOUT_MS);
       }
 
-      closeSocket = finishSocket;
+      closeSocket = () => {
+        shouldBackOff = false;
+        finishSocket();
+      };
       restartSilenceTimer();
       socket.onclose = ({ code }) => finishSocket(code);
       socket.onopen = () => {
@@ -59,7 +62,7 @@ export function createLiveUpdates({
       };
       socket.onmessage = ({ data }) => {
         const event = JSON.parse(data);
-        wasStable ||= event.type === 'heartbeat';
+        shouldBackOff &&= event.type !== 'heartbeat';
         restartSilenceTimer();
         publishEvent(event);
       };
@@ -69,21 +72,37 @@ export function createLiveUpdates({
   async function receiveEvents() {
     const { token } = session.store.getState();
     if (!token) return;
-    const { code, wasStable } = await runSocket(token);
-    hasMissedEvents = listeners.size > 0;
+    const { code, shouldBackOff } = await runSocket(token);
+    hasMissedEvents = true;
     if (code === REVOKED_CLOSE_CODE) {
       // Its 401 tells a revoked session from a deleted account.
       await api.request('GET', '/me', { token });
     }
-    if (wasStable || listeners.size === 0) {
-      worker.schedule();
-    } else {
+    if (shouldBackOff) {
       const message = `The socket closed with code ${code}`;
       throw new ApiError({ code: 'network_error', message });
     }
+    worker.schedule();
   }
 
   const worker = createRetryWorker({ task: receiveEvents, connectivity });
+
+  /** @returns {() => void} Closes the socket and stops reconnecting. */
+  function startConnection() {
+    const stopWorker = worker.start();
+    const unsubscribe = session.store.subscribe(({ token }, previous) => {
+      if (token !== previous.token) {
+        closeSocket?.();
+        worker.schedule();
+      }
+    });
+    hasMissedEvents = false;
+    return () => {
+      unsubscribe();
+      stopWorker();
+      closeSocket?.();
+    };
+  }
 
   return {
     /**
@@ -92,13 +111,12 @@ export function createLiveUpdates({
      */
     subscribe(listener) {
       listeners.add(listener);
-      stopWorker ??= worker.start();
+      stopConnection ??= startConnection();
       return () => {
         listeners.delete(listener);
         if (listeners.size === 0) {
-          stopWorker();
-          stopWorker = null;
-          closeSocket?.();
+          stopConnection();
+          stopConnection = null;
         }
       };
     },

@@ -37,7 +37,7 @@ export function createStarsService({ api, session, sync }) {
       await sync.uploadScan(body.scanId);
       const post = await api.request('POST', '/stars', { body });
       const { user } = session.store.getState();
-      if (user?.communityConsentAt === null) {
+      if (user?.id === post.authorId && user.communityConsentAt === null) {
         await session.setUser({ ...user, communityConsentAt: post.createdAt });
       }
       return post;
