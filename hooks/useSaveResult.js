@@ -19,10 +19,10 @@ import { useFormatters } from './useFormatters';
 export function useSaveScan(scan) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { captures, records, session } = useServices();
+  const { captures, session } = useServices();
   const historyScans = useHistoryScans();
 
-  async function offerToMakeRoom() {
+  async function offerToReplaceOldest() {
     const oldestScan = historyScans
       .filter(({ ownerId }) => ownerId === session.getUserId())
       .at(-1);
@@ -35,7 +35,7 @@ export function useSaveScan(scan) {
       confirmLabel: t('result.replaceOldest'),
       isDestructive: true,
     });
-    if (isConfirmed) await records.deleteMany([oldestScan.id]);
+    if (isConfirmed) await captures.replaceScan(oldestScan.id, scan.id);
     return isConfirmed;
   }
 
@@ -45,8 +45,7 @@ export function useSaveScan(scan) {
         await captures.saveDraft(scan.id);
       } catch (error) {
         if (!(error instanceof ScanLimitError)) throw error;
-        if (!(await offerToMakeRoom())) return false;
-        await captures.saveDraft(scan.id);
+        if (!(await offerToReplaceOldest())) return false;
       }
       showToast(t('result.savedToTracker'), { tone: 'success' });
       return true;

@@ -118,5 +118,18 @@ export function createCaptureService({
         }
         await records.saveMany([id]);
       }),
+
+    /**
+     * Saves a draft in place of a saved scan. The limit does not apply, because
+     * guest scans and other phones can take the history beyond it.
+     *
+     * @param {string} oldScanId Deleted only after the draft is saved.
+     * @param {string} draftId
+     */
+    replaceScan: (oldScanId, draftId) =>
+      enqueueSave(async () => {
+        await records.saveMany([draftId]);
+        await records.deleteMany([oldScanId]);
+      }),
   };
 }

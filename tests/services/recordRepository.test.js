@@ -32,6 +32,46 @@ test('the 501st save is refused and keeps its draft', async () => {
   expect(services.records.get(draft.id)).toEqual(draft);
 });
 
+test('a draft replaces a scan in a history that is beyond the limit', async () => {
+  const [oldScan] = await services.records.putMany(
+    Array.from({ length: 502 }, () => buildFaceScan())
+  );
+  const [draft] = await storeScans(services, [buildFaceScan({ saved: false })]);
+
+  await services.captures.replaceScan(oldScan.id, draft.id);
+
+  expect(services.records.get(draft.id).saved).toBe(true);
+  expect(services.records.get(oldScan.id)).toBeUndefined();
+});
+
+test('a replacement that cannot be saved keeps the old scan', async () => {
+  const [oldScan, draft] = await storeScans(services, [
+    buildFaceScan(),
+    buildFaceScan({ saved: false }),
+  ]);
+  jest
+    .spyOn(services.adapters.keyValueStore, 'multiSet')
+    .mockRejectedValueOnce(new Error('Storage is full'));
+
+  await expect(
+    services.captures.replaceScan(oldScan.id, draft.id)
+  ).rejects.toThrow('Storage is full');
+
+  expect(services.records.get(oldScan.id)).toEqual(oldScan);
+});
+
+test('a photo opens after iOS moves the app container', async () => {
+  const [scan] = await storeScans(services, [buildFaceScan()]);
+  await services.captureFiles.getPhotoUri(scan);
+  services.adapters.files.getUri = async path => `file:///moved/${path}`;
+
+  const { captureFiles, records } = await restartApp(services);
+
+  expect(await captureFiles.getPhotoUri(records.get(scan.id))).toBe(
+    `file:///moved/captures/${scan.id}/photo.jpg`
+  );
+});
+
 test("a guest's draft saved after sign-in belongs to the account", async () => {
   const [draft] = await storeScans(services, [buildFaceScan({ saved: false })]);
   await services.session.begin(CANNED_SESSION);
