@@ -1,13 +1,17 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { useTabBarClearance } from '../../hooks/useTabBarClearance';
+import { useAccountAction } from '../../hooks/useAccountAction';
+import { useServices } from '../../stores/servicesContext';
+import { useUser } from '../../stores/sessionStore';
 import { colors, radii, spacing } from '../../utils/theme';
 import { ScanRow } from './ScanRow';
 
 const getScanId = scan => scan.id;
 
 /**
- * The Tracker's virtualised rows, drawn as one card. Other props go to `FlatList`.
+ * The Tracker's virtualised rows, drawn as one card. Pulling them down syncs
+ * the account. Other props go to `FlatList`.
  *
  * @param {object} props
  * @param {import('../../utils/scanHistory').Scan[]} props.scans
@@ -16,6 +20,8 @@ const getScanId = scan => scan.id;
  * @param {(ids: string[]) => void} props.onDelete
  */
 export function ScanList({ scans, selectedIds, onToggle, onDelete, ...props }) {
+  const isSignedIn = useUser() !== null;
+  const manualSync = useAccountAction(useServices().sync.syncNow);
   const tabBarClearance = useTabBarClearance();
   // With a selection, the footer below the list clears the tab bar.
   const paddingBottom = selectedIds.length > 0 ? spacing.xs : tabBarClearance;
@@ -47,6 +53,15 @@ export function ScanList({ scans, selectedIds, onToggle, onDelete, ...props }) {
       initialNumToRender={6}
       windowSize={5}
       showsVerticalScrollIndicator={false}
+      refreshControl={
+        <RefreshControl
+          enabled={isSignedIn}
+          refreshing={manualSync.isPending}
+          onRefresh={() => manualSync.mutate()}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+        />
+      }
       contentContainerStyle={[styles.content, { paddingBottom }]}
       {...props}
     />
