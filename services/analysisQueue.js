@@ -1,4 +1,5 @@
 import { computeBeautyScore } from '../utils/face/beautyScore';
+import { PhotoRejectedError } from '../utils/face/photoRejection';
 import { requestAnalysis } from './analysisApi';
 import { ApiError, isRefusal, isTransientError } from './apiError';
 import { createRetryWorker } from './retryWorker';
@@ -26,8 +27,8 @@ function getResultFields(record, response) {
 
 /**
  * Completes pending analyses. The records are the queue, so it survives a
- * restart. A refusal of the input and a missing photo are final; every other
- * failure is retried.
+ * restart. A refusal of the input and a missing or corrupt file are final;
+ * every other failure is retried.
  */
 export function createAnalysisQueue({
   api,
@@ -52,6 +53,9 @@ export function createAnalysisQueue({
 
   /** @returns {Promise<string | null>} Null when a retry can succeed. */
   async function getRejectionReason(record, error) {
+    if (error instanceof PhotoRejectedError) {
+      return error.reason;
+    }
     if (!(error instanceof ApiError)) {
       return (await captureFiles.hasPhoto(record.id))
         ? null

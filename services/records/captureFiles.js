@@ -1,4 +1,10 @@
+import { z } from 'zod';
+
+import { PhotoRejectedError } from '../../utils/face/photoRejection';
+import { parseStoredJson } from '../storedJson';
+
 const CAPTURES_DIRECTORY = 'captures';
+const arraySchema = z.array(z.unknown());
 
 const getDirectory = id => `${CAPTURES_DIRECTORY}/${id}`;
 const getPhotoPath = id => `${getDirectory(id)}/photo.jpg`;
@@ -41,16 +47,28 @@ export function createCaptureFiles({ files, api, faceAnalyzer }) {
     return { ...record.photo, bytes };
   }
 
-  /** @returns {Promise<number[][]>} 468 points in 0-1 image coordinates. */
+  /** @returns {Promise<unknown[] | null>} Null for a missing or corrupt file. */
+  async function readArray(path) {
+    const text = (await files.exists(path)) ? await files.readText(path) : null;
+    return parseStoredJson(text, arraySchema);
+  }
+
+  /**
+   * @returns {Promise<number[][]>} 468 points in 0-1 image coordinates.
+   * @throws {PhotoRejectedError} When the file is missing or corrupt.
+   */
   async function readLandmarks(record) {
-    return JSON.parse(await files.readText(getLandmarksPath(record.id)));
+    const landmarks = await readArray(getLandmarksPath(record.id));
+    if (!landmarks) throw new PhotoRejectedError('unreadable_image');
+    return landmarks;
   }
 
   /** Returns the embedding, which is computed from the photo on first use. */
   async function readEmbedding(record) {
     const path = getEmbeddingPath(record.id);
-    if (await files.exists(path)) {
-      return JSON.parse(await files.readText(path));
+    const storedEmbedding = await readArray(path);
+    if (storedEmbedding) {
+      return storedEmbedding;
     }
     const embedding = await faceAnalyzer.computeEmbedding(
       await readPhoto(record),

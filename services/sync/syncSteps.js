@@ -1,3 +1,4 @@
+import { PhotoRejectedError } from '../../utils/face/photoRejection';
 import { isRefusal, isTransientError } from '../apiError';
 import { isUploadable } from './outbox';
 
@@ -74,6 +75,10 @@ export function createSyncSteps({ checkpoints, records }) {
     try {
       return await resource.upload(run, record);
     } catch (error) {
+      // No retry repairs a corrupt file.
+      if (error instanceof PhotoRejectedError) {
+        return 'refused';
+      }
       if (isRunError(error) || !isRefusal(error)) {
         throw error;
       }

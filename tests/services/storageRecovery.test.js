@@ -1,4 +1,5 @@
 import {
+  addPendingScan,
   addSyncedScan,
   createSignedInPhone,
   listIds,
@@ -221,3 +222,38 @@ test.each([
     expect(await captureFiles.hasPhoto(corruptScan.id)).toBe(true);
   }
 );
+
+describe('a truncated file', () => {
+  const truncateFile = ({ adapters }, id, fileName) =>
+    adapters.files.write(`captures/${id}/${fileName}`, '[0.');
+
+  async function analyzeWithout(fileName) {
+    const services = await launchApp((await loadServices()).adapters);
+    await STEPS.capture(services);
+    await truncateFile(services, SCAN_ID, fileName);
+    await STEPS.analyze(services);
+    return services.records.get(SCAN_ID);
+  }
+
+  test('of the embedding is computed again', async () => {
+    const scan = await analyzeWithout('embedding.json');
+    expect(scan.analysisStatus).toBe('complete');
+  });
+
+  test('of the landmarks rejects a pending scan', async () => {
+    expect(await analyzeWithout('landmarks.json')).toMatchObject({
+      analysisStatus: 'rejected',
+      rejectionReason: 'unreadable_image',
+    });
+  });
+
+  test('of the landmarks keeps its scan on the phone, and the sync succeeds', async () => {
+    const phone = await createSignedInPhone();
+    const { id } = await addPendingScan(phone);
+    await truncateFile(phone, id, 'landmarks.json');
+
+    await phone.sync.syncNow();
+
+    expect(phone.records.get(id).syncStatus).toBe('refused');
+  });
+});

@@ -3,7 +3,7 @@ use serde_json::{Value, json};
 
 use crate::support::fixtures::replace_field;
 use crate::support::google::{CLIENT_ID, GoogleStandIn};
-use crate::support::{Reply, TestApp, compute_challenge, generate_verifier};
+use crate::support::{Client, Reply, TestApp, compute_challenge, generate_verifier};
 
 struct GoogleApp {
     app: TestApp,
@@ -161,9 +161,12 @@ async fn token_works_once() {
 #[tokio::test]
 async fn caches_the_published_keys() {
     let test = GoogleApp::start().await;
+    // Each instance has its own cache.
+    let client = Client::new(&test.app.server.url);
 
     for _ in 0..3 {
-        test.sign_in(json!({})).await.assert_status(200);
+        let body = build_body(&test.google, json!({}));
+        client.post("/auth/google", &body).await.assert_status(200);
     }
 
     assert_eq!(test.google.count_fetches(), 1);
