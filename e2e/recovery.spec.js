@@ -3,16 +3,11 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { queryDatabase } from '../dev/stack/database';
-import {
-  addFaceScan,
-  confirmRow,
-  listServerScanIds,
-  MAYA,
-  syncPhone,
-} from './support/account';
+import { listServerScanIds, MAYA, syncPhone } from './support/account';
+import { confirmRow, getButton } from './support/controls';
 import { setBreakpoint, startStoreOutage } from './support/faults';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/scanning';
+import { addFaceScan } from './support/history';
 
 /** Longer than the app's longest backoff. */
 const RETRY_OPTIONS = { timeout: 60_000 };
