@@ -1,8 +1,10 @@
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { colors, radii, shadows, sizes, spacing } from '../utils/theme';
 import { AppText } from './AppText';
+import { CompactPairContext } from './ButtonPair';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -38,6 +40,7 @@ export function Button({
 }) {
   const color = CONTENT_COLORS[variant];
   const iconSize = isSmall ? 16 : 20;
+  const showsIcon = !useContext(CompactPairContext) && !isLoading;
   return (
     <Touchable
       aria-busy={isLoading}
@@ -48,7 +51,7 @@ export function Button({
       {isLoading && (
         <ActivityIndicator aria-hidden size={iconSize} color={color} />
       )}
-      {icon && !isLoading && <Icon name={icon} size={iconSize} color={color} />}
+      {icon && showsIcon && <Icon name={icon} size={iconSize} color={color} />}
       <AppText
         variant={isSmall ? 'label' : 'button'}
         align='center'

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { useBottomInset } from '../hooks/useTabBarClearance';
 import { playHaptic } from '../services/haptics';
 import {
   colors,
+  gradients,
   radii,
   shadows,
   sizes,
@@ -21,6 +23,8 @@ const TABS = [
   { routeName: 'stars', name: 'stars', icon: 'star' },
   { routeName: 'profile', name: 'profile', icon: 'person' },
 ];
+/** Scrolled content fades out behind the upper half of the bar. */
+const FADE_LOCATIONS = [0, 0.5];
 
 /**
  * The floating pill tab bar.
@@ -29,7 +33,7 @@ const TABS = [
  */
 export function TabBar({ state, navigation }) {
   const { t } = useTranslation();
-  const bottom = useBottomInset();
+  const paddingBottom = useBottomInset();
 
   function openTab(routeName) {
     playHaptic('toggle');
@@ -37,7 +41,12 @@ export function TabBar({ state, navigation }) {
   }
 
   return (
-    <View style={[styles.layer, { bottom }]}>
+    <View style={[styles.layer, { paddingBottom }]}>
+      <LinearGradient
+        colors={gradients.pageFade}
+        locations={FADE_LOCATIONS}
+        style={StyleSheet.absoluteFill}
+      />
       <View role='tablist' style={styles.bar}>
         {TABS.map(({ routeName, name, icon }) => {
           const isActive = state.routes[state.index].name === routeName;
@@ -74,10 +83,11 @@ export function TabBar({ state, navigation }) {
 const styles = StyleSheet.create({
   layer: {
     position: 'absolute',
-    start: spacing.md,
-    end: spacing.md,
+    start: 0,
+    end: 0,
+    bottom: 0,
     alignItems: 'center',
-    pointerEvents: 'box-none',
+    paddingHorizontal: spacing.md,
   },
   bar: {
     ...surface,

@@ -35,6 +35,8 @@ export const colors = {
 
 export const gradients = {
   blush: ['#FCF3F1', colors.tintStrong],
+  /** `colors.page`, from transparent to opaque. */
+  pageFade: [`${colors.page}00`, colors.page],
   rose: [colors.decoration, colors.accent],
 };
 

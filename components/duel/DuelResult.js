@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { useDraftGuard } from '../../hooks/useDraftGuard';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useSaveRecords } from '../../hooks/useSaveResult';
 import { DUEL_SIDES, getDuelRecordIds } from '../../utils/duel';
 import { isWithinTolerance } from '../../utils/tolerances';
@@ -61,6 +62,7 @@ function DuelActions({ duel }) {
 export function DuelResult({ duel, scans, metrics, outcome }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const headingVariant = useIsCompact() ? 'title' : 'display';
   const recordIds = getDuelRecordIds(duel);
   const save = useSaveRecords(recordIds, t('duel.saved'));
   useDraftGuard(duel, { save: save.run, draftIds: recordIds });
@@ -84,7 +86,7 @@ export function DuelResult({ duel, scans, metrics, outcome }) {
         <AppText variant='eyebrow' align='center'>
           {t(`duel.eyebrows.${getEyebrowName(metrics[0], outcome)}`)}
         </AppText>
-        <AppText role='heading' variant='display' align='center'>
+        <AppText role='heading' variant={headingVariant} align='center'>
           {formatOutcome(t, outcome)}
         </AppText>
       </View>

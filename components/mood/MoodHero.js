@@ -92,10 +92,11 @@ function getExplanation(t, record) {
 
 function MoodExplanation({ record }) {
   const { t } = useTranslation();
+  const headingVariant = useIsCompact() ? 'title' : 'display';
   const [title, message] = getExplanation(t, record);
   return (
     <>
-      <AppText role='heading' variant='display' align='center'>
+      <AppText role='heading' variant={headingVariant} align='center'>
         {title}
       </AppText>
       {message && (

@@ -163,6 +163,16 @@ test('Profile of a user', async ({ phone }) => {
   await phone.takeScreenshots('profile-deletion-pending');
 });
 
+test('Profile of a moderator', async ({ phone }) => {
+  await phone.signIn({ ...MAYA, role: 'moderator' });
+  await phone.launch('/profile');
+  await captureState(phone, 'profile-moderator', 'moderation.title', {
+    isScrollable: true,
+  });
+  await getButton(phone, 'community.rulesTitle').click();
+  await phone.takeScreenshots('profile-rules');
+});
+
 test('account deleted elsewhere', async ({ phone, stack }) => {
   const { token } = await phone.signIn(MAYA);
   await addFaceScan(phone);

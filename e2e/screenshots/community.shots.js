@@ -45,15 +45,20 @@ test('guest, empty, loading and offline states', async ({ phone, stack }) => {
     await phone.takeScreenshots(`${name}-empty`);
   }
 
-  await phone.context.route(`${stack.apiUrl}/stars*`, () => {});
-  await phone.launch('/stars');
-  await phone.takeScreenshots('stars-loading');
+  await phone.context.route(`${stack.apiUrl}/**`, () => {});
+  for (const name of ['stars', 'my-posts']) {
+    await phone.launch(`/${name}`);
+    await phone.takeScreenshots(`${name}-loading`);
+  }
 
   await phone.context.unrouteAll();
   await stack.server.stop('SIGKILL');
   await phone.launch('/stars');
   await getButton(phone, 'common.retry').waitFor();
   await phone.takeScreenshots('stars-offline');
+  await phone.launch('/moderation');
+  await getButton(phone, 'common.retry').waitFor();
+  await phone.takeScreenshots('moderation-error');
 });
 
 test('feed and post', async ({ phone, stack }) => {

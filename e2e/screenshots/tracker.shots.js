@@ -1,4 +1,5 @@
 import { buildPhoto } from '../../tests/support/photos';
+import { MAYA } from '../support/account';
 import { getButton } from '../support/controls';
 import { test } from '../support/fixtures';
 import { addHistory, addNote, patchRecord } from '../support/history';
@@ -11,6 +12,8 @@ const SKIN_VALUES = [52, 55, 54, 68, 71].map(texture => ({ texture }));
 test('empty Tracker, notes and Compare', async ({ phone }) => {
   await phone.launch('/tracker');
   await phone.takeScreenshots('tracker-empty');
+  await getButton(phone, 'tracker.newScan').click();
+  await phone.takeScreenshots('tracker-new-scan');
   await phone.launch('/notes');
   await phone.takeScreenshots('notes-empty');
   await phone.launch('/compare');
@@ -23,6 +26,9 @@ test('Tracker and Compare', async ({ phone }) => {
   await phone.addScan({ kind: 'face', photo: await buildPhoto('warmLight') });
   await phone.launch('/tracker');
   await phone.takeScreenshots('tracker');
+  await getButton(phone, 'metrics.beautyScore').click();
+  await phone.takeScreenshots('tracker-metric-picker');
+  await getButton(phone, 'common.close').click();
 
   await page.getByRole('checkbox').nth(0).click();
   await page.getByRole('checkbox').nth(2).click();
@@ -52,6 +58,17 @@ test('pending and refused rows', async ({ phone }) => {
 
   await getButton(phone, 'common.delete').click();
   await phone.takeScreenshots('tracker-undo');
+});
+
+test('rows that are on this phone only', async ({ phone }) => {
+  await addHistory(phone, 'face', FACE_VALUES.slice(0, 2));
+  await phone.signIn(MAYA);
+  await phone.launch('/tracker');
+  await phone.page
+    .getByText(phone.t('tracker.onThisPhoneOnly'))
+    .last()
+    .scrollIntoViewIfNeeded();
+  await phone.takeScreenshots('tracker-phone-only', { isScrollable: true });
 });
 
 test('routine notes', async ({ phone }) => {
