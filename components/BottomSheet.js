@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  title: { flex: 1, paddingStart: spacing.xs },
+  title: { flex: 1 },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

@@ -28,9 +28,11 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm, marginTop: spacing.xs },
   titleRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flexShrink: 1 },
 });

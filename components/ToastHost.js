@@ -7,6 +7,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+/** A result's footer is taller than the tab bar by its disclaimer. */
+const DISCLAIMER_CLEARANCE = spacing.xxxl;
 const TONE_ICONS = { success: 'checkmark-circle', error: 'alert-circle' };
 
 function renderToast({ type, text1: message, props: { action }, hide }) {
@@ -50,7 +52,7 @@ export function ToastHost() {
     <ToastManager
       config={RENDERERS}
       position='bottom'
-      bottomOffset={useTabBarClearance()}
+      bottomOffset={useTabBarClearance() + DISCLAIMER_CLEARANCE}
       showProgressBar={false}
       useModal={false}
     />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsOnline } from '../../stores/connectivityStore';
 import { spacing } from '../../utils/theme';
 import { ErrorState } from '../ErrorState';
 
@@ -13,10 +14,13 @@ import { ErrorState } from '../ErrorState';
  */
 export function QueryPlaceholder({ query, skeleton }) {
   const { t } = useTranslation();
+  // Offline, the screen's banner already gives the reason.
+  const message = useIsOnline() ? t('common.errorMessage') : null;
   // `isError` resets during each automatic retry, which would make this flicker.
   return query.errorUpdateCount > 0 ? (
     <ErrorState
       title={t('community.loadFailed')}
+      message={message}
       onRetry={() => query.refetch()}
     />
   ) : (

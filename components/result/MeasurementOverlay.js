@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { LANDMARKS } from '../../utils/face/faceMesh';
 import {
   createLinePath,
@@ -14,6 +15,8 @@ import { colors, radii, shadows, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 
 const CALLOUT_HEIGHT = 44;
+/** On a narrow photo, moves the right callouts clear of the eye and mouth. */
+const COMPACT_CALLOUT_OFFSET = 36;
 const CALLOUT_MARGIN = spacing.sm;
 const MIDLINE = [LANDMARKS.foreheadTop, LANDMARKS.noseBridge, LANDMARKS.chin];
 const SPANS = [
@@ -60,14 +63,20 @@ export function MeasurementOverlay({ landmarks, proportions, mapping }) {
   const [leftCheek, rightCheek] = LANDMARKS.cheekbones.map(getPoint);
   const eyeCorner = getPoint(LANDMARKS.outerEyeCorners[1]);
   const mouthCorner = getPoint(LANDMARKS.mouthCorners[1]);
+  const calloutOffset = useIsCompact() ? COMPACT_CALLOUT_OFFSET : 0;
+  const eyeCalloutY = eyeCorner[1] - calloutOffset;
+  const mouthCalloutY = Math.min(
+    mouthCorner[1] + calloutOffset,
+    height - CALLOUT_MARGIN - CALLOUT_HEIGHT / 2
+  );
   // Each leader ends underneath its callout.
   const leaderInset = 2 * CALLOUT_MARGIN;
   const leaders = [
     [leftCheek, [leaderInset, leftCheek[1]]],
-    [eyeCorner, [Math.max(rightCheek[0], width - leaderInset), eyeCorner[1]]],
-    [mouthCorner, [width - leaderInset, mouthCorner[1]]],
+    [eyeCorner, [Math.max(rightCheek[0], width - leaderInset), eyeCalloutY]],
+    [mouthCorner, [width - leaderInset, mouthCalloutY]],
   ];
-  const getCalloutTop = ([, y]) => y - CALLOUT_HEIGHT / 2;
+  const getCalloutTop = centerY => centerY - CALLOUT_HEIGHT / 2;
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -94,14 +103,14 @@ export function MeasurementOverlay({ landmarks, proportions, mapping }) {
       <Callout
         name='lengthWidth'
         proportions={proportions}
-        style={[styles.leftCallout, { top: getCalloutTop(leftCheek) }]}
+        style={[styles.leftCallout, { top: getCalloutTop(leftCheek[1]) }]}
       />
       <View
         style={[
           styles.rightCallouts,
           {
-            top: getCalloutTop(eyeCorner),
-            minHeight: mouthCorner[1] - eyeCorner[1] + CALLOUT_HEIGHT,
+            top: getCalloutTop(eyeCalloutY),
+            minHeight: mouthCalloutY - eyeCalloutY + CALLOUT_HEIGHT,
           },
         ]}
       >

@@ -145,6 +145,7 @@ const styles = StyleSheet.create({
   noteSwatch: {
     width: 7,
     height: 7,
+    marginHorizontal: spacing.xs,
     backgroundColor: colors.secondary,
     transform: [{ rotate: '45deg' }],
   },

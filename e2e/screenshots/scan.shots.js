@@ -69,7 +69,7 @@ test('Analyzing and a pending Face Result', async ({ phone }) => {
 });
 
 test('Face Result', async ({ phone }) => {
-  await addHistory(phone, 'face', [{ beautyScore: 60 }]);
+  await addHistory(phone, 'face', [{ beautyScore: 71 }], 14);
   await openResult(phone, 'face', 'astronaut');
   await phone.takeScreenshots('face-result', SCROLLABLE);
 
@@ -100,7 +100,7 @@ test('Face Result with hidden scores', async ({ createPhone }) => {
 
 test('Skin Result', async ({ phone }) => {
   const history = [20, 26, 24].map(texture => ({ texture }));
-  await addHistory(phone, 'skin', history);
+  await addHistory(phone, 'skin', history, 7);
   await openResult(phone, 'skin', 'astronaut');
   await phone.takeScreenshots('skin-result', SCROLLABLE);
 });

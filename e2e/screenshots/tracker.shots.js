@@ -4,7 +4,7 @@ import { getButton } from '../support/controls';
 import { test } from '../support/fixtures';
 import { addHistory, addNote, patchRecord } from '../support/history';
 
-const FACE_VALUES = [78, 81, 80, 83, 82, 86].map(beautyScore => ({
+const FACE_VALUES = [70, 73, 71, 74, 76, 75].map(beautyScore => ({
   beautyScore,
 }));
 const SKIN_VALUES = [52, 55, 54, 68, 71].map(texture => ({ texture }));
@@ -22,7 +22,7 @@ test('empty Tracker, notes and Compare', async ({ phone }) => {
 
 test('Tracker and Compare', async ({ phone }) => {
   const { page, t } = phone;
-  await addHistory(phone, 'face', FACE_VALUES);
+  await addHistory(phone, 'face', FACE_VALUES, 7);
   await phone.addScan({ kind: 'face', photo: await buildPhoto('warmLight') });
   await phone.launch('/tracker');
   await phone.takeScreenshots('tracker');

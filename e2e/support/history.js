@@ -44,21 +44,22 @@ export async function addPendingFaceScan(phone) {
 
 /**
  * Fills a phone's history with copies of one real scan, a week apart and
- * ending today. Each of `values` overrides the results of one copy.
+ * ending `dayCount` days ago. Each of `values` overrides one copy's results.
  *
  * @param {Awaited<ReturnType<typeof import('./phone').openPhone>>} phone
  * @param {'face' | 'skin'} kind
  * @param {object[]} values Oldest first.
+ * @param {number} [dayCount]
  * @returns {Promise<object[]>} The stored scans, oldest first.
  */
-export async function addHistory(phone, kind, values) {
+export async function addHistory(phone, kind, values, dayCount = 0) {
   const template = await addPastScan(phone, kind);
   const scans = values.map((value, index) => ({
     ...template,
     id: crypto.randomUUID(),
     capturedAt: subDays(
       new Date(),
-      7 * (values.length - 1 - index)
+      dayCount + 7 * (values.length - 1 - index)
     ).toISOString(),
     [kind]: { ...template[kind], ...value },
   }));
