@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { isGuestHistory, summarizeOutbox } from '../services/sync/outbox';
 import { useRecordStore, useVisibleRecords } from './recordStore';
 import { useServices } from './servicesContext';
-import { useUser } from './sessionStore';
+import { useUserId } from './sessionStore';
 
 /** Subscribes to a part of the sign-in state. */
 export function useAuthStore(selector) {
@@ -21,7 +21,7 @@ export function useDeletionStatus() {
 export function useSyncState() {
   const state = useStore(useServices().sync.store);
   const recordsById = useRecordStore(records => records.recordsById);
-  const userId = useUser()?.id ?? null;
+  const userId = useUserId();
   const counts = useMemo(
     () => summarizeOutbox(Object.values(recordsById), userId),
     [recordsById, userId]

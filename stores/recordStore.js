@@ -8,9 +8,7 @@ import {
 } from '../services/records/recordFilters';
 import { usePendingDeletionStore } from './pendingDeletionStore';
 import { useServices } from './servicesContext';
-import { useSessionStore } from './sessionStore';
-
-const selectUserId = state => state.user?.id ?? null;
+import { useUserId } from './sessionStore';
 
 /** Subscribes to a part of the record repository's state. */
 export function useRecordStore(selector) {
@@ -24,14 +22,14 @@ export function useRecordStore(selector) {
  */
 export function useRecord(id) {
   const record = useRecordStore(state => state.recordsById[id]);
-  const userId = useSessionStore(selectUserId);
+  const userId = useUserId();
   return record && isVisibleTo(record, userId) ? record : null;
 }
 
 /** Returns every record that the current user may see, drafts included. */
 export function useVisibleRecords() {
   const recordsById = useRecordStore(state => state.recordsById);
-  const userId = useSessionStore(selectUserId);
+  const userId = useUserId();
   const deletedIds = usePendingDeletionStore(state => state.ids);
   return useMemo(
     () =>

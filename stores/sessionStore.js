@@ -11,3 +11,8 @@ export function useSessionStore(selector) {
 export function useUser() {
   return useSessionStore(state => state.user);
 }
+
+/** @returns {string | null} The `ownerId` of the user's records; null for a guest. */
+export function useUserId() {
+  return useSessionStore(state => state.user?.id ?? null);
+}

@@ -1,5 +1,4 @@
-import { lightFormat } from 'date-fns';
-
+import { formatCalendarDate } from '../../utils/calendarDate';
 import { createCsvTables } from './csvTables';
 import { createZipWriter } from './zipWriter';
 
@@ -131,7 +130,7 @@ export function createDataExport({
         return null;
       }
       const file = exportFiles.create({
-        fileName: `lumela-${lightFormat(new Date(), 'yyyy-MM-dd')}.zip`,
+        fileName: `lumela-${formatCalendarDate(new Date())}.zip`,
         mimeType: 'application/zip',
       });
       let counts = null;
