@@ -1,5 +1,6 @@
 import { computeBeautyScore } from '../utils/face/beautyScore';
 import { PhotoRejectedError } from '../utils/face/photoRejection';
+import { createTaskDeduplicator, runEachTask } from '../utils/taskRunner';
 import { requestAnalysis } from './analysisApi';
 import { ApiError, isRefusal, isTransientError } from './apiError';
 import { createRetryWorker } from './retryWorker';
@@ -37,7 +38,7 @@ export function createAnalysisQueue({
   faceAnalyzer,
   records,
 }) {
-  const attemptsById = new Map();
+  const runDeduplicated = createTaskDeduplicator();
 
   async function createInput(record) {
     if (record.kind === 'face') {
@@ -94,31 +95,16 @@ export function createAnalysisQueue({
 
   /** Joins the attempt that is in flight for `id`, or starts one. */
   function analyzeOnce(id) {
-    if (!attemptsById.has(id)) {
-      attemptsById.set(
-        id,
-        runAttempt(id).finally(() => attemptsById.delete(id))
-      );
-    }
-    return attemptsById.get(id);
+    return runDeduplicated(id, () => runAttempt(id));
   }
 
-  async function analyzePendingRecords() {
-    let recordError = null;
-    for (const { id } of records.list().filter(isAwaitingAnalysis)) {
-      try {
-        await analyzeOnce(id);
-      } catch (error) {
-        if (isTransientError(error)) {
-          throw error;
-        }
-        // A fault in one record must not block the records after it.
-        recordError = error;
-      }
-    }
-    if (recordError) {
-      throw recordError;
-    }
+  /** A fault in one record does not block the records after it. */
+  function analyzePendingRecords() {
+    const attempts = records
+      .list()
+      .filter(isAwaitingAnalysis)
+      .map(record => () => analyzeOnce(record.id));
+    return runEachTask(attempts, isTransientError);
   }
 
   const worker = createRetryWorker({

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { compareLastCreatedFirst } from '../services/records/recordFilters';
 import { useVisibleRecords } from './recordStore';
 
 /** @returns {import('../services/records/recordSchema').Note[]} Newest first. */
@@ -12,7 +13,7 @@ export function useNotes() {
         .sort(
           (first, second) =>
             Date.parse(second.date) - Date.parse(first.date) ||
-            Date.parse(second.createdAt) - Date.parse(first.createdAt)
+            compareLastCreatedFirst(first, second)
         ),
     [records]
   );

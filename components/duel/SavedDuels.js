@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDuel } from '../../hooks/useDuel';
 import { useFormatters } from '../../hooks/useFormatters';
+import { compareLastCreatedFirst } from '../../services/records/recordFilters';
 import { useVisibleRecords } from '../../stores/recordStore';
 import { DUEL_SIDES } from '../../utils/duel';
 import { radii, spacing } from '../../utils/theme';
@@ -44,7 +45,7 @@ export function SavedDuels() {
   const { t } = useTranslation();
   const duels = useVisibleRecords()
     .filter(record => record.kind === 'duel' && record.saved)
-    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+    .sort(compareLastCreatedFirst);
   return (
     <Section title={t('duel.savedDuels')}>
       <ListGroup dividerInset={spacing.lg}>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { PhotoRejectedError } from '../../utils/face/photoRejection';
+import { createTaskDeduplicator } from '../../utils/taskRunner';
 import { parseStoredJson } from '../storedJson';
 
 const CAPTURES_DIRECTORY = 'captures';
@@ -16,7 +17,7 @@ const getEmbeddingPath = id => `${getDirectory(id)}/embedding.json`;
  * the record's ID. A restored scan downloads its photo on first use.
  */
 export function createCaptureFiles({ files, api, faceAnalyzer }) {
-  const downloadsById = new Map();
+  const runDeduplicated = createTaskDeduplicator();
 
   async function downloadPhoto({ id, photoKey }) {
     const buffer = await api.request('GET', '/media/{key}', {
@@ -30,13 +31,7 @@ export function createCaptureFiles({ files, api, faceAnalyzer }) {
   async function ensurePhoto(record) {
     const path = getPhotoPath(record.id);
     if (record.photoKey && !(await files.exists(path))) {
-      if (!downloadsById.has(record.id)) {
-        downloadsById.set(
-          record.id,
-          downloadPhoto(record).finally(() => downloadsById.delete(record.id))
-        );
-      }
-      await downloadsById.get(record.id);
+      await runDeduplicated(record.id, () => downloadPhoto(record));
     }
     return path;
   }

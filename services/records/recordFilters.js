@@ -41,3 +41,8 @@ export function isSyncable(record) {
 export function compareNewestFirst(first, second) {
   return compareOldestFirst(second, first);
 }
+
+/** Sort order for any records: the most recently created first. */
+export function compareLastCreatedFirst(first, second) {
+  return Date.parse(second.createdAt) - Date.parse(first.createdAt);
+}

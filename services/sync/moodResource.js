@@ -1,4 +1,5 @@
-import { compareNewestFirst, isSyncable } from '../records/recordFilters';
+import { findReplacedMoods } from '../../utils/moodDays';
+import { isSyncable } from '../records/recordFilters';
 
 const isSyncableMood = record => record.kind === 'mood' && isSyncable(record);
 const isSynced = record => record.syncStatus === 'synced';
@@ -84,17 +85,8 @@ export function createMoodResource({ createId, records }) {
 
   /** Returns the IDs of synced moods that lost to a later one of their date. */
   function listSupersededIds(run) {
-    const seenDates = new Set();
-    const supersededIds = [];
-    for (const mood of listMoods(run)
-      .filter(isSynced)
-      .sort(compareNewestFirst)) {
-      if (seenDates.has(mood.date)) {
-        supersededIds.push(mood.id);
-      }
-      seenDates.add(mood.date);
-    }
-    return supersededIds;
+    const syncedMoods = listMoods(run).filter(isSynced);
+    return findReplacedMoods(syncedMoods).map(mood => mood.id);
   }
 
   return {

@@ -1,5 +1,7 @@
 import { PhotoRejectedError } from '../../utils/face/photoRejection';
+import { runEachTask } from '../../utils/taskRunner';
 import { isRefusal, isTransientError } from '../apiError';
+import { compareLastCreatedFirst } from '../records/recordFilters';
 import { isUploadable } from './outbox';
 
 const DELETION_BATCH_SIZE = 200;
@@ -15,21 +17,8 @@ function isRunError(error) {
  *
  * @param {(() => Promise<unknown>)[]} tasks
  */
-export async function runIndependently(tasks) {
-  let taskError = null;
-  for (const task of tasks) {
-    try {
-      await task();
-    } catch (error) {
-      if (isRunError(error)) {
-        throw error;
-      }
-      taskError = error;
-    }
-  }
-  if (taskError) {
-    throw taskError;
-  }
+export function runIndependently(tasks) {
+  return runEachTask(tasks, isRunError);
 }
 
 /** The phases of a sync. Each takes a `SyncRun` and a `Resource`. */
@@ -115,7 +104,7 @@ export function createSyncSteps({ checkpoints, records }) {
     const uploads = run
       .listRecords()
       .filter(record => resource.includes(record) && isUploadable(record))
-      .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
+      .sort(compareLastCreatedFirst)
       .map(record => () => uploadRecord(run, resource, record.id));
     await runIndependently([
       ...uploads,
