@@ -29,8 +29,6 @@ function LightStatusBar() {
  * @param {boolean} [props.hasTabBar] keeps the content above the tab bar
  * @param {boolean} [props.isDark]
  * @param {boolean} [props.hasFooterDivider]
- * @param {object} [props.contentStyle]
- * @param {import('react').ReactElement} [props.refreshControl]
  */
 export function Screen({
   header,
@@ -40,8 +38,6 @@ export function Screen({
   hasTabBar = false,
   isDark = false,
   hasFooterDivider = !hasTabBar && !isDark,
-  contentStyle,
-  refreshControl,
   children,
 }) {
   const paddingTop = Math.max(useSafeAreaInsets().top, spacing.sm);
@@ -60,17 +56,15 @@ export function Screen({
           <ScrollView
             keyboardShouldPersistTaps='handled'
             showsVerticalScrollIndicator={false}
-            refreshControl={refreshControl}
             contentContainerStyle={[
               styles.scrollContent,
               !footer && { paddingBottom },
-              contentStyle,
             ]}
           >
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.fixedContent, contentStyle]}>{children}</View>
+          <View style={styles.fixedContent}>{children}</View>
         )}
         {footer && (
           <View

@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError, isNetworkError } from '../services/apiError';

@@ -2,7 +2,7 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 /** In user-perceived characters. The server enforces the same values. */
 export const DISPLAY_NAME_LENGTH = { min: 3, max: 24 };
-export const SIGN_IN_CODE_LENGTH = 6;
+const SIGN_IN_CODE_LENGTH = 6;
 
 const MAX_EMAIL_LENGTH = 254;
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;

@@ -7,7 +7,7 @@ import { useServices } from '../../stores/servicesContext';
 import { Notice } from '../Notice';
 
 /** Reports stored records that cannot be read. Renders nothing without any. */
-export function UnreadableRecordsNotice({ style }) {
+export function UnreadableRecordsNotice() {
   const { t } = useTranslation();
   const { records } = useServices();
   const count = useRecordStore(state => state.unreadableIds.length);
@@ -36,7 +36,6 @@ export function UnreadableRecordsNotice({ style }) {
         label: t('profile.unreadable.remove'),
         onPress: confirmRemoval,
       }}
-      style={style}
     />
   );
 }

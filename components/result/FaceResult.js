@@ -43,7 +43,7 @@ export function FaceResult({ scan }) {
       }
       footer={
         <ResultFooter>
-          {scan.subject === 'self' && <ShareToStarsButton scan={scan} />}
+          <ShareToStarsButton scan={scan} />
           <SaveButton isSaved={scan.saved} save={save} />
         </ResultFooter>
       }

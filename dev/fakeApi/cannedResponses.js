@@ -13,7 +13,7 @@ export const CANNED_USER = {
 
 export const CANNED_SESSION = { token: 'fixed-test-token', user: CANNED_USER };
 
-export const CANNED_ANALYSES = {
+const CANNED_ANALYSES = {
   attractiveness: 70,
   skin: { texture: 72, evenness: 66, redness: 30, shine: 41, tone: 'light' },
   mood: { label: 'calm', confidence: 0.8 },

@@ -6,7 +6,7 @@ import { encodeLosslessly } from './dataset';
 import { DISPLAY_GAMMA } from './photoEdits';
 
 /** Frames in the order of assignment to subjects. Widths are millimetres. */
-export const FRAME_STYLES = [
+const FRAME_STYLES = [
   { name: 'Black plastic', color: '#141416', width: 4 },
   { name: 'White plastic', color: '#ebe8e1', width: 3 },
   { name: 'Clear plastic', color: '#ebd7cd', width: 3, opacity: 0.45 },

@@ -23,7 +23,7 @@ const UPLOAD_ERROR_CODES = {
 };
 
 /** Thrown by `uploadScan` when no retry would get the scan to the server now. */
-export class ScanNotUploadedError extends Error {
+class ScanNotUploadedError extends Error {
   /** @param {'scan_refused' | 'analysis_incomplete' | 'scan_limit_reached' | 'scan_deleted'} code */
   constructor(id, code) {
     super(`Scan ${id} was not uploaded (${code})`);

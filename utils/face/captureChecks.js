@@ -1,10 +1,10 @@
 import { getLandmarkBounds } from './landmarkBounds';
 import { PhotoRejectedError } from './photoRejection';
 
-export const MIN_IMAGE_SIDE = 480;
-export const MIN_FACE_WIDTH = 0.35;
-export const MAX_ROLL_DEGREES = 15;
-export const MAX_YAW_DEGREES = 10;
+const MIN_IMAGE_SIDE = 480;
+const MIN_FACE_WIDTH = 0.35;
+const MAX_ROLL_DEGREES = 15;
+const MAX_YAW_DEGREES = 10;
 
 /** With less of the face box inside the frame, the outline is a guess. */
 const MIN_VISIBLE_FRACTION = 0.7;

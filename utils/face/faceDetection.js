@@ -105,7 +105,7 @@ function mergeDetections(group) {
  * @param {Detection[]} candidates
  * @returns {Detection[]} One detection a face, highest score first.
  */
-export function suppressOverlaps(candidates) {
+function suppressOverlaps(candidates) {
   'worklet';
   const groups = [];
   for (const candidate of [...candidates].sort((a, b) => b.score - a.score)) {

@@ -1,7 +1,7 @@
 // Decodes the output of MediaPipe's face landmark model.
 import { getCropToImageMatrix, transformPoint } from './cropRegions';
 
-export const LANDMARK_COUNT = 468;
+const LANDMARK_COUNT = 468;
 
 /** The model takes a square RGB image of this side, with values from 0 to 1. */
 export const LANDMARK_INPUT_SIZE = 192;
