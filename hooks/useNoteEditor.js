@@ -15,8 +15,8 @@ const normalizeText = text => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 export function useNoteEditor() {
   const { t } = useTranslation();
   const { notes, records } = useServices();
-  const [isOpen, setOpen] = useState(false);
-  const [isWriting, setWriting] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
+  const [isWriting, setIsWriting] = useState(false);
   const [original, setOriginal] = useState(null);
   const [draft, setDraft] = useState(null);
   const [error, setError] = useState(null);
@@ -28,7 +28,7 @@ export function useNoteEditor() {
     setOriginal(note);
     setDraft(note);
     setError(null);
-    setOpen(true);
+    setIsOpen(true);
   }
 
   function changeDraft(patch) {
@@ -37,15 +37,15 @@ export function useNoteEditor() {
   }
 
   async function writeAndClose(write) {
-    setWriting(true);
+    setIsWriting(true);
     try {
       await write();
-      setOpen(false);
+      setIsOpen(false);
     } catch (writeError) {
       console.warn('Writing the note failed', writeError);
       showToast(t('common.saveFailed'), { tone: 'error' });
     } finally {
-      setWriting(false);
+      setIsWriting(false);
     }
   }
 
@@ -87,7 +87,7 @@ export function useNoteEditor() {
         confirmLabel: t('notes.discard'),
         cancelLabel: t('notes.keepEditing'),
       }));
-    if (shouldClose) setOpen(false);
+    if (shouldClose) setIsOpen(false);
   }
 
   return {

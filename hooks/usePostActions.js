@@ -13,7 +13,7 @@ import { useMakePrivate } from './useMakePrivate';
  */
 export function usePostActions(post, onRemoved) {
   const { t } = useTranslation();
-  const [isReporting, setReporting] = useState(false);
+  const [isReporting, setIsReporting] = useState(false);
   const blockUser = useBlockUser(onRemoved);
   const makePrivate = useMakePrivate(onRemoved);
   const author = { id: post.authorId, name: post.authorDisplayName };
@@ -29,7 +29,7 @@ export function usePostActions(post, onRemoved) {
     {
       label: t('report.action'),
       icon: 'flag-outline',
-      run: () => setReporting(true),
+      run: () => setIsReporting(true),
     },
     {
       label: t('blocks.blockUser', { name: author.name }),
@@ -43,7 +43,7 @@ export function usePostActions(post, onRemoved) {
     reportSheetProps: {
       postId: post.id,
       isVisible: isReporting,
-      onClose: () => setReporting(false),
+      onClose: () => setIsReporting(false),
     },
   };
 }

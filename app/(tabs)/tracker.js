@@ -20,7 +20,7 @@ const openCapture = kind => router.push(getCaptureRoute(kind));
 export default function TrackerScreen() {
   const { t } = useTranslation();
   const [filter, setFilter] = useState('all');
-  const [isKindSheetVisible, setKindSheetVisible] = useState(false);
+  const [isKindSheetVisible, setIsKindSheetVisible] = useState(false);
   const historyScans = useHistoryScans();
   const scans = useMemo(
     () => historyScans.filter(scan => filter === 'all' || scan.kind === filter),
@@ -30,7 +30,7 @@ export default function TrackerScreen() {
   const deleteScans = useUndoableDeletion();
 
   const startScan = () =>
-    filter === 'all' ? setKindSheetVisible(true) : openCapture(filter);
+    filter === 'all' ? setIsKindSheetVisible(true) : openCapture(filter);
 
   return (
     <Screen
@@ -67,7 +67,7 @@ export default function TrackerScreen() {
       />
       <OptionSheet
         isVisible={isKindSheetVisible}
-        onClose={() => setKindSheetVisible(false)}
+        onClose={() => setIsKindSheetVisible(false)}
         title={t('tracker.newScan')}
         options={Object.entries(KIND_ICONS).map(([kind, icon]) => ({
           value: kind,

@@ -14,7 +14,7 @@ import { CommunityRules } from './CommunityRules';
 export function CommunitySection() {
   const { t } = useTranslation();
   const isModerator = useUser()?.role === 'moderator';
-  const [areRulesVisible, setRulesVisible] = useState(false);
+  const [areRulesVisible, setAreRulesVisible] = useState(false);
   return (
     <Section title={t('community.title')}>
       <ListGroup>
@@ -27,7 +27,7 @@ export function CommunitySection() {
         <ListRow
           icon='book-outline'
           title={t('community.rulesTitle')}
-          onPress={() => setRulesVisible(true)}
+          onPress={() => setAreRulesVisible(true)}
         />
         {isModerator && (
           <ListRow
@@ -39,7 +39,7 @@ export function CommunitySection() {
       </ListGroup>
       <BottomSheet
         isVisible={areRulesVisible}
-        onClose={() => setRulesVisible(false)}
+        onClose={() => setAreRulesVisible(false)}
         title={t('community.rulesTitle')}
       >
         <CommunityRules />

@@ -22,8 +22,8 @@ import { Notice } from '../Notice';
 export function ConsentForm({ consentLabel, submitLabel, action }) {
   const { t } = useTranslation();
   const getErrorMessage = useCommunityErrorMessage();
-  const [isGiven, setGiven] = useState(false);
-  const [isAdult, setAdult] = useState(false);
+  const [isGiven, setIsGiven] = useState(false);
+  const [isAdult, setIsAdult] = useState(false);
 
   if (!useUser()?.displayName) {
     return (
@@ -42,12 +42,12 @@ export function ConsentForm({ consentLabel, submitLabel, action }) {
           <Checkbox
             label={consentLabel}
             isChecked={isGiven}
-            onChange={setGiven}
+            onChange={setIsGiven}
           />
           <Checkbox
             label={t('community.isAdult')}
             isChecked={isAdult}
-            onChange={setAdult}
+            onChange={setIsAdult}
           />
         </View>
       )}

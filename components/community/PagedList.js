@@ -56,13 +56,13 @@ export function PagedList({
   hasTabBar = false,
   ...props
 }) {
-  const [isRefreshing, setRefreshing] = useState(false);
+  const [isRefreshing, setIsRefreshing] = useState(false);
   const paddingBottom = useBottomPadding(hasTabBar);
 
   async function refreshList() {
-    setRefreshing(true);
+    setIsRefreshing(true);
     await onRefresh();
-    setRefreshing(false);
+    setIsRefreshing(false);
   }
 
   function loadNextPage() {

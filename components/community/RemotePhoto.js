@@ -5,7 +5,7 @@ import { useSessionStore } from '../../stores/sessionStore';
 import { FacePhoto } from '../FacePhoto';
 
 /** Width over height of the portraits that the server frames. */
-export const PORTRAIT_ASPECT_RATIO = 0.8;
+export const REMOTE_PHOTO_ASPECT_RATIO = 0.8;
 
 /**
  * A portrait that the server authorises on every read. Other props go to `FacePhoto`.

@@ -14,7 +14,10 @@ import { Button } from '../Button';
 import { ButtonPair } from '../ButtonPair';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
-import { PORTRAIT_ASPECT_RATIO, RemotePhoto } from '../community/RemotePhoto';
+import {
+  REMOTE_PHOTO_ASPECT_RATIO,
+  RemotePhoto,
+} from '../community/RemotePhoto';
 
 /** @param {{ post: import('../../types/api').components['schemas']['ReportedPost'] }} props */
 export function ReportedPostCard({ post }) {
@@ -104,7 +107,7 @@ export function ReportedPostCard({ post }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { aspectRatio: PORTRAIT_ASPECT_RATIO },
+  photo: { aspectRatio: REMOTE_PHOTO_ASPECT_RATIO },
   chips: {
     position: 'absolute',
     flexDirection: 'row',

@@ -8,7 +8,10 @@ import { useIsScoreHidden } from '../../stores/settingsStore';
 import { colors, radii, sizes, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { PORTRAIT_ASPECT_RATIO, RemotePhoto } from '../community/RemotePhoto';
+import {
+  REMOTE_PHOTO_ASPECT_RATIO,
+  RemotePhoto,
+} from '../community/RemotePhoto';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { LikeButton } from './LikeButton';
@@ -71,7 +74,7 @@ export const PostCard = memo(function PostCard({ post, onOpenMenu }) {
 
 const styles = StyleSheet.create({
   card: { flex: 1 },
-  photo: { aspectRatio: PORTRAIT_ASPECT_RATIO },
+  photo: { aspectRatio: REMOTE_PHOTO_ASPECT_RATIO },
   score: {
     position: 'absolute',
     start: spacing.sm,

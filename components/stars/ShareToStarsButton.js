@@ -66,14 +66,14 @@ function ShareForm({ scan, onShared }) {
 export function ShareToStarsButton({ scan }) {
   const { t } = useTranslation();
   const user = useUser();
-  const [isConfirming, setConfirming] = useState(false);
-  const closeSheet = () => setConfirming(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closeSheet = () => setIsConfirming(false);
 
   function startSharing() {
     if (scan.analysisStatus !== 'complete') {
       showToast(t('community.errors.analysis_incomplete'));
     } else if (user) {
-      setConfirming(true);
+      setIsConfirming(true);
     } else {
       router.push('/sign-in');
     }

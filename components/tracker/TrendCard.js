@@ -49,7 +49,7 @@ export function TrendCard({ chart, notes }) {
   const { t } = useTranslation();
   const { formatDay, formatMetric, formatNumber } = useFormatters();
   const [selectedId, setSelectedId] = useState(null);
-  const [isPickerVisible, setPickerVisible] = useState(false);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const scan =
     trendScans.find(({ id }) => id === selectedId) ?? trendScans.at(-1);
   const tolerance = RETAKE_TOLERANCES[metric.name];
@@ -75,7 +75,7 @@ export function TrendCard({ chart, notes }) {
             label={t(`metrics.${metric.name}`)}
             trailingIcon='chevron-down'
             accessibilityHint={t('tracker.chooseMetric')}
-            onPress={() => setPickerVisible(true)}
+            onPress={() => setIsPickerVisible(true)}
           />
         </View>
         <ChangeSummary metric={metric} firstScan={trendScans[0]} scan={scan} />
@@ -103,7 +103,7 @@ export function TrendCard({ chart, notes }) {
       </View>
       <OptionSheet
         isVisible={isPickerVisible}
-        onClose={() => setPickerVisible(false)}
+        onClose={() => setIsPickerVisible(false)}
         title={t('tracker.chooseMetric')}
         options={metrics.map(({ name }) => ({
           value: name,

@@ -21,8 +21,8 @@ export function TwinFinder() {
   const currentScan = useHistoryScans().find(
     scan => scan.kind === 'face' && isComparable(scan)
   );
-  const [isReplacing, setReplacing] = useState(false);
-  const closeSheet = () => setReplacing(false);
+  const [isReplacing, setIsReplacing] = useState(false);
+  const closeSheet = () => setIsReplacing(false);
 
   if (!user?.twinOptIn) {
     return currentScan ? (
@@ -49,7 +49,7 @@ export function TwinFinder() {
           <ListRow
             icon='refresh-outline'
             title={t('twins.useLatest')}
-            onPress={() => setReplacing(true)}
+            onPress={() => setIsReplacing(true)}
           />
         )}
       </ListGroup>

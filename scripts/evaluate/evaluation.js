@@ -11,7 +11,7 @@ import { encodeLosslessly, loadSelfie, loadSubjects } from './dataset';
  * @typedef {{title: string, rows: Record<string, string | number>[]}} Table
  */
 
-const keepPhoto = image => image;
+const applyNoEdit = image => image;
 
 /** What every table is computed from: the subjects, and their scans. */
 export async function createEvaluation(datasetDirectory, { apiUrl } = {}) {
@@ -41,7 +41,7 @@ export async function createEvaluation(datasetDirectory, { apiUrl } = {}) {
      * @param {PhotoEdit} [edit] A view is scanned once for each edit function.
      * @returns {Promise<object[]>} `subject` and the result of `scanPhoto`.
      */
-    async scanView(view, edit = keepPhoto) {
+    async scanView(view, edit = applyNoEdit) {
       if (!scansByView.has(view)) scansByView.set(view, new WeakMap());
       const scansByEdit = scansByView.get(view);
       if (!scansByEdit.has(edit)) {

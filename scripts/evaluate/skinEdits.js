@@ -40,16 +40,16 @@ function drawNumber(seed, minimum, maximum) {
 
 /** Another day's photo: a seeded change of exposure, cast, scale and focus. */
 export async function simulateRetake(image, subjectIndex) {
-  const draw = (name, ...limits) =>
+  const drawParameter = (name, ...limits) =>
     drawNumber(`${name} ${subjectIndex}`, ...limits);
   const { width } = await image.metadata();
   return changeLight(
-    draw('exposure', -0.5, 0.5),
-    draw('cast', -0.15, 0.15)
+    drawParameter('exposure', -0.5, 0.5),
+    drawParameter('cast', -0.15, 0.15)
   )(image)
-    .resize(Math.round(width * draw('scale', 0.7, 1)))
+    .resize(Math.round(width * drawParameter('scale', 0.7, 1)))
     .blur({
-      sigma: draw('blur', 0.3, 1),
+      sigma: drawParameter('blur', 0.3, 1),
       precision: 'float',
       minAmplitude: 0.01,
     });

@@ -72,13 +72,15 @@ function createRedPatchRow(retakes) {
 
 /** @param {import('./evaluation').Evaluation} evaluation */
 export async function createToleranceTables({ scanner, scanView }) {
-  const scanFully = async (view, edit) =>
+  const scanWithServer = async (view, edit) =>
     addServerResults(scanner, await scanView(view, edit));
   const drawPatch = addRedPatch(await scanView('smiling'));
-  const neutralScans = await scanFully('neutral');
-  const retakeScans = await scanFully('smiling', simulateRetake);
-  const patchScans = await scanFully('smiling', async (image, subjectIndex) =>
-    simulateRetake(await drawPatch(image, subjectIndex), subjectIndex)
+  const neutralScans = await scanWithServer('neutral');
+  const retakeScans = await scanWithServer('smiling', simulateRetake);
+  const patchScans = await scanWithServer(
+    'smiling',
+    async (image, subjectIndex) =>
+      simulateRetake(await drawPatch(image, subjectIndex), subjectIndex)
   );
   return [
     {

@@ -12,7 +12,7 @@ import {
   interruptRequest,
   listIds,
   listRequests,
-  loseReply,
+  resetConnection,
   OTHER_SESSION,
 } from './accountSupport';
 
@@ -74,7 +74,7 @@ describe('account deletion', () => {
   });
 
   test('completes after a lost reply and a restart', async () => {
-    phone.fakeApi.setHandler('DELETE /me', loseReply);
+    phone.fakeApi.setHandler('DELETE /me', resetConnection);
     await phone.sessionClosure.deleteAccount();
     await expect(phone.sessionClosure.sendPending()).rejects.toThrow();
     refuseSession('DELETE /me', 'account_deleted');

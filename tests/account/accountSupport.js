@@ -49,6 +49,6 @@ export function interruptRequest({ fakeApi, server }, route, action) {
   });
 }
 
-export function loseReply() {
+export function resetConnection() {
   throw new Error('Connection reset');
 }

@@ -16,7 +16,7 @@ import {
   interruptRequest,
   listIds,
   listRequests,
-  loseReply,
+  resetConnection,
   OTHER_SESSION,
   PENDING,
 } from './accountSupport';
@@ -75,7 +75,7 @@ describe('upload', () => {
 
   test('sends no second photo after a lost reply and a restart', async () => {
     const scan = await addPendingScan(phone);
-    interruptRequest(phone, 'POST /scans', loseReply);
+    interruptRequest(phone, 'POST /scans', resetConnection);
     await expect(phone.sync.syncNow()).rejects.toThrow('no response');
 
     const restarted = await loadServices(phone.adapters);

@@ -29,7 +29,7 @@ const cameraArbitrary = fc.record({
   offset: createNumberArbitrary(0, 1000),
 });
 
-function photographFace(points, { yaw, pitch, roll, scale, offset }) {
+function projectFace(points, { yaw, pitch, roll, scale, offset }) {
   const turned = rotatePoints(rotatePoints(points, pitch, 2, 1), yaw, 2, 0);
   return rotatePoints(turned, roll, 0, 1).map(point =>
     point.map(value => scale * value + offset)
@@ -89,7 +89,7 @@ describe('pose normalisation', () => {
   test('removes position, size and head rotation', () => {
     assertProperty(faceArbitrary, cameraArbitrary, (points, camera) => {
       const expected = normalizePose(points).flat();
-      const errors = normalizePose(photographFace(points, camera))
+      const errors = normalizePose(projectFace(points, camera))
         .flat()
         .map((value, index) => Math.abs(value - expected[index]));
       expect(Math.max(...errors)).toBeLessThan(1e-6);
@@ -99,7 +99,7 @@ describe('pose normalisation', () => {
   test('reports yaw and roll separately', () => {
     assertProperty(cameraArbitrary, camera => {
       const { pose } = alignHead(
-        photographFace(CANONICAL_VERTICES, { ...camera, pitch: 0 })
+        projectFace(CANONICAL_VERTICES, { ...camera, pitch: 0 })
       );
       expect(pose.yaw).toBeCloseTo(camera.yaw, 4);
       expect(pose.roll).toBeCloseTo(camera.roll, 4);

@@ -90,7 +90,7 @@ test('getContainedSize keeps the aspect ratio inside the bounds', () => {
 });
 
 describe('sampleRegion', () => {
-  function sample(frame, region, minValue = 0) {
+  function sampleInput(frame, region, minValue = 0) {
     const input = createModelInput(2, minValue);
     sampleRegion(input, frame, { ...getLetterboxRegion(2, 2), ...region });
     return [...input.values];
@@ -100,17 +100,19 @@ describe('sampleRegion', () => {
     ['RGBA', TINY_FRAME],
     ['padded BGRA', convertToPaddedBgra(TINY_FRAME)],
   ])('reads %s as RGB', (_, frame) => {
-    expect(sample(frame).join('')).toBe('100010001111');
+    expect(sampleInput(frame).join('')).toBe('100010001111');
   });
 
   test('follows the rotation of the region', () => {
-    expect(sample(TINY_FRAME, { angle: Math.PI / 2 }).join('')).toBe(
+    expect(sampleInput(TINY_FRAME, { angle: Math.PI / 2 }).join('')).toBe(
       '010111100001'
     );
   });
 
   test('gives black outside the frame', () => {
-    expect(sample(TINY_FRAME, { centerX: -5 }, -1)).toEqual(Array(12).fill(-1));
+    expect(sampleInput(TINY_FRAME, { centerX: -5 }, -1)).toEqual(
+      Array(12).fill(-1)
+    );
   });
 
   test('refuses three-byte pixels', () => {
@@ -119,7 +121,7 @@ describe('sampleRegion', () => {
       pixelFormat: 'rgb-rgb-8-bit',
       bytesPerRow: 6,
     };
-    expect(() => sample(frame)).toThrow('bytesPerRow 6');
+    expect(() => sampleInput(frame)).toThrow('bytesPerRow 6');
   });
 });
 

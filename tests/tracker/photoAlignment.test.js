@@ -19,13 +19,13 @@ function mapPoint({ x, y, width, height, rotation }, [pointX, pointY]) {
 }
 
 test('the eyes of any photo land on the same two view points', () => {
-  const between = (min, max) => fc.double({ min, max, noNaN: true });
+  const generateNumber = (min, max) => fc.double({ min, max, noNaN: true });
   const side = fc.integer({ min: 480, max: 1600 });
   fc.assert(
     fc.property(
       fc.record({ width: side, height: side }),
-      fc.tuple(between(0.1, 0.4), between(0.2, 0.6)),
-      fc.tuple(between(0.5, 0.9), between(0.2, 0.6)),
+      fc.tuple(generateNumber(0.1, 0.4), generateNumber(0.2, 0.6)),
+      fc.tuple(generateNumber(0.5, 0.9), generateNumber(0.2, 0.6)),
       (photo, rightEye, leftEye) => {
         const landmarks = [];
         LANDMARKS.rightEyeCorners.forEach(

@@ -2,11 +2,13 @@ import { METRICS } from '../../utils/metrics';
 import { findPreviousScan, getTrendScans } from '../../utils/scanHistory';
 import { buildFaceScan, buildSkinScan } from '../support/recordBuilders';
 
-const onDay = day => ({ capturedAt: `2027-01-0${day}T09:00:00.000Z` });
+const buildCaptureTime = day => ({
+  capturedAt: `2027-01-0${day}T09:00:00.000Z`,
+});
 
 test('a trend follows capture dates, not list order', () => {
   const [first, second, third] = [1, 2, 3].map(day =>
-    buildSkinScan(onDay(day))
+    buildSkinScan(buildCaptureTime(day))
   );
 
   expect(getTrendScans([second, third, first], METRICS.texture)).toEqual([
@@ -26,12 +28,12 @@ test.each(['pending', 'rejected'])(
 );
 
 test('the previous scan is the latest earlier one of the same kind', () => {
-  const expectedScan = buildSkinScan(onDay(2));
-  const scan = buildSkinScan(onDay(4));
+  const expectedScan = buildSkinScan(buildCaptureTime(2));
+  const scan = buildSkinScan(buildCaptureTime(4));
   const otherScans = [
-    buildSkinScan(onDay(1)),
-    buildFaceScan(onDay(3)),
-    buildSkinScan(onDay(5)),
+    buildSkinScan(buildCaptureTime(1)),
+    buildFaceScan(buildCaptureTime(3)),
+    buildSkinScan(buildCaptureTime(5)),
   ];
 
   expect(findPreviousScan([...otherScans, scan, expectedScan], scan)).toBe(

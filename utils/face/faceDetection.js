@@ -86,17 +86,17 @@ function getIntersectionOverUnion(a, b) {
 function mergeDetections(group) {
   'worklet';
   const totalScore = group.reduce((sum, { score }) => sum + score, 0);
-  const average = getValue =>
+  const getWeightedMean = getValue =>
     group.reduce((sum, item) => sum + item.score * getValue(item), 0) /
     totalScore;
   return {
     score: group[0].score,
-    centerX: average(item => item.centerX),
-    centerY: average(item => item.centerY),
-    width: average(item => item.width),
-    height: average(item => item.height),
-    rightEye: [0, 1].map(axis => average(item => item.rightEye[axis])),
-    leftEye: [0, 1].map(axis => average(item => item.leftEye[axis])),
+    centerX: getWeightedMean(item => item.centerX),
+    centerY: getWeightedMean(item => item.centerY),
+    width: getWeightedMean(item => item.width),
+    height: getWeightedMean(item => item.height),
+    rightEye: [0, 1].map(axis => getWeightedMean(item => item.rightEye[axis])),
+    leftEye: [0, 1].map(axis => getWeightedMean(item => item.leftEye[axis])),
   };
 }
 

@@ -19,17 +19,19 @@ function getBrowArch(points, browIndices) {
 
 /** Eye height to width, lip height to mouth width, and brow arch in degrees. */
 export function measureFeatures(points) {
-  const measure = ([from, to]) => getDistance(points, from, to);
+  const measureSpan = ([from, to]) => getDistance(points, from, to);
   const { upperLipTop, upperLipBottom, lowerLipTop, lowerLipBottom } =
     LANDMARKS;
   return {
     eyes:
-      (measure(LANDMARKS.rightEyelids) + measure(LANDMARKS.leftEyelids)) /
-      (measure(LANDMARKS.rightEyeCorners) + measure(LANDMARKS.leftEyeCorners)),
+      (measureSpan(LANDMARKS.rightEyelids) +
+        measureSpan(LANDMARKS.leftEyelids)) /
+      (measureSpan(LANDMARKS.rightEyeCorners) +
+        measureSpan(LANDMARKS.leftEyeCorners)),
     lips:
-      (measure([upperLipTop, upperLipBottom]) +
-        measure([lowerLipTop, lowerLipBottom])) /
-      measure(LANDMARKS.mouthCorners),
+      (measureSpan([upperLipTop, upperLipBottom]) +
+        measureSpan([lowerLipTop, lowerLipBottom])) /
+      measureSpan(LANDMARKS.mouthCorners),
     brows: getMean([
       getBrowArch(points, LANDMARKS.rightBrow),
       getBrowArch(points, LANDMARKS.leftBrow),

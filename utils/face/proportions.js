@@ -12,17 +12,18 @@ const EYE_CORNERS = [...LANDMARKS.rightEyeCorners, ...LANDMARKS.leftEyeCorners];
  * @returns {{lengthWidth: number, eyeSpacing: number, noseLip: number, lipChin: number}}
  */
 export function computeProportions(points) {
-  const measure = (from, to) => getDistance(points, from, to);
+  const measureSpan = (from, to) => getDistance(points, from, to);
   const { foreheadTop, chin, noseTip, noseBase, upperLipBottom, lowerLipTop } =
     LANDMARKS;
-  const faceWidth = measure(...LANDMARKS.cheekbones);
-  const chinHeight = measure(lowerLipTop, chin);
+  const faceWidth = measureSpan(...LANDMARKS.cheekbones);
+  const chinHeight = measureSpan(lowerLipTop, chin);
   return {
-    lengthWidth: (HAIRLINE_FACTOR * measure(foreheadTop, chin)) / faceWidth,
-    eyeSpacing: faceWidth / measure(...LANDMARKS.outerEyeCorners),
+    lengthWidth: (HAIRLINE_FACTOR * measureSpan(foreheadTop, chin)) / faceWidth,
+    eyeSpacing: faceWidth / measureSpan(...LANDMARKS.outerEyeCorners),
     noseLip:
-      measure(EYE_CORNERS, upperLipBottom) / measure(EYE_CORNERS, noseTip),
-    lipChin: (measure(noseBase, upperLipBottom) + chinHeight) / chinHeight,
+      measureSpan(EYE_CORNERS, upperLipBottom) /
+      measureSpan(EYE_CORNERS, noseTip),
+    lipChin: (measureSpan(noseBase, upperLipBottom) + chinHeight) / chinHeight,
   };
 }
 
