@@ -1,7 +1,7 @@
-import { makeImageFromView } from '@shopify/react-native-skia';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
+import { captureRef } from 'react-native-view-shot';
 
 import { deleteIfExists } from './files';
 
@@ -44,7 +44,9 @@ export function createSharing() {
      * @returns {Promise<Uint8Array>} PNG bytes.
      */
     async captureView(viewRef) {
-      return (await makeImageFromView(viewRef)).encodeToBytes();
+      // Skia's `makeImageFromView` ignores `overflow: 'hidden'` on Android.
+      const base64 = await captureRef(viewRef, { result: 'base64' });
+      return Uint8Array.from(atob(base64), byte => byte.charCodeAt(0));
     },
   };
 }
