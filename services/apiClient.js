@@ -13,6 +13,14 @@ const DEFAULT_TIMEOUT_MS = 15_000;
  * @property {string | null} [token] Defaults to the current session; null sends none.
  */
 
+/** On Android, a body that a lost connection cuts short is no error to `fetch`. */
+function assertCompleteBody({ data, response }) {
+  const expectedLength = Number(response.headers.get('Content-Length'));
+  if (data.byteLength < expectedLength) {
+    throw new Error(`body has ${data.byteLength} of ${expectedLength} bytes`);
+  }
+}
+
 /** The only module that sends HTTP requests to the server. */
 export function createApiClient({ apiUrl, fetch, session, connectivity }) {
   /** @type {import('openapi-fetch').Client<import('../types/api').paths>} */
@@ -26,6 +34,9 @@ export function createApiClient({ apiUrl, fetch, session, connectivity }) {
         ...options,
         signal: controller.signal,
       });
+      if (options.parseAs === 'arrayBuffer' && result.data) {
+        assertCompleteBody(result);
+      }
       connectivity.setServerReachable(true);
       return result;
     } catch (error) {
