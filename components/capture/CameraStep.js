@@ -25,15 +25,18 @@ function PermissionMessage() {
   );
 }
 
-/** The status of the camera named by `cameraKey`; a new key starts it afresh. */
-function useCameraStatus(cameraKey) {
-  const [state, setState] = useState({ cameraKey });
-  if (state.cameraKey !== cameraKey) setState({ cameraKey });
+/** The status of the camera view, which starts afresh when it mounts again. */
+function useCameraStatus(isActive) {
+  const [status, setStatus] = useState('starting');
+  if (!isActive && status !== 'starting') setStatus('starting');
+  const replaceStatus = (oldStatus, newStatus) =>
+    setStatus(current => (current === oldStatus ? newStatus : current));
   return {
-    isReady: Boolean(state.isReady) && !state.hasFailed,
-    hasFailed: Boolean(state.hasFailed),
-    reportReady: () => setState(current => ({ ...current, isReady: true })),
-    reportFailure: () => setState(current => ({ ...current, hasFailed: true })),
+    isReady: status === 'ready',
+    hasFailed: status === 'failed',
+    reportReady: () => replaceStatus('starting', 'ready'),
+    reportFailure: () => setStatus('failed'),
+    clearFailure: () => replaceStatus('failed', 'starting'),
   };
 }
 
@@ -58,9 +61,8 @@ export function CameraStep({
   const { CameraView } = useServices().adapters.camera;
   const cameraRef = useRef(null);
   const isActive = useIsFocused() && permission === 'granted';
-  const cameraKey = isActive ? options.facing : null;
-  const { isReady, hasFailed, reportReady, reportFailure } =
-    useCameraStatus(cameraKey);
+  const { isReady, hasFailed, reportReady, reportFailure, clearFailure } =
+    useCameraStatus(isActive);
 
   const takePhoto = useAction(
     async () => {
@@ -71,8 +73,12 @@ export function CameraStep({
     { failureMessage: t('capture.shutterFailed') }
   );
 
-  const flipCamera = () =>
+  // The view stays mounted: on Android, a removed view unbinds every camera,
+  // including the one of the view that replaces it.
+  function flipCamera() {
+    clearFailure();
     onOptionsChange({ facing: options.facing === 'front' ? 'back' : 'front' });
+  }
 
   return (
     <CaptureLayout
@@ -97,7 +103,6 @@ export function CameraStep({
       {isActive && !hasFailed && (
         <>
           <CameraView
-            key={cameraKey}
             ref={cameraRef}
             facing={options.facing}
             onCameraReady={reportReady}
