@@ -14,6 +14,8 @@ SplashScreen.preventAutoHideAsync();
 
 const SCREEN_OPTIONS = {
   headerShown: false,
+  // iOS 26 would turn a drag on any slider into a swipe back.
+  fullScreenGestureEnabled: false,
   contentStyle: { backgroundColor: colors.page },
 };
 

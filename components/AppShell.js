@@ -33,25 +33,26 @@ export function AppShell({ children }) {
   const [queryClient] = useState(() => new QueryClient());
   useRetryQueriesOnReconnect(queryClient);
   const direction = useLanguage().isRtl ? 'rtl' : 'ltr';
-  const hasOpenOverlay = useOverlayStore(state => state.openCount > 0);
+  const hasOpenOverlay = useOverlayStore(state => state.openIds.length > 0);
   return (
     <GestureHandlerRootView style={styles.fill}>
       <StatusBar style='dark' />
       <QueryClientProvider client={queryClient}>
         <LocaleProvider direction={direction}>
           <View dir={direction} style={styles.fill}>
-            <PaperProvider theme={PAPER_THEME}>
-              {/* Not collapsable, so toggling it never reparents the screens. */}
-              <View
-                collapsable={false}
-                aria-hidden={hasOpenOverlay}
-                style={styles.fill}
-              >
-                {children}
-              </View>
-              <DialogHost />
-            </PaperProvider>
-            <ToastHost />
+            <ToastHost>
+              <PaperProvider theme={PAPER_THEME}>
+                {/* Not collapsable, so toggling it never reparents the screens. */}
+                <View
+                  collapsable={false}
+                  aria-hidden={hasOpenOverlay}
+                  style={styles.fill}
+                >
+                  {children}
+                </View>
+                <DialogHost />
+              </PaperProvider>
+            </ToastHost>
           </View>
         </LocaleProvider>
       </QueryClientProvider>

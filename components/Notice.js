@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, radii, spacing } from '../utils/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -31,6 +32,7 @@ export function Notice({
   action,
   style,
 }) {
+  useAnnouncement(tone === 'error' ? message : null);
   return (
     <View
       role={tone === 'info' ? undefined : 'alert'}

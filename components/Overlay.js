@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useId, useState } from 'react';
 import {
   BackHandler,
+  Keyboard,
   KeyboardAvoidingView,
   Platform,
   Pressable,
@@ -16,7 +17,8 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { registerOverlay } from '../stores/overlayStore';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { registerOverlay, useOverlayStore } from '../stores/overlayStore';
 import { colors } from '../utils/theme';
 
 const TRANSITION = { duration: 220, easing: Easing.out(Easing.cubic) };
@@ -38,6 +40,28 @@ function useTransitionProgress(isVisible) {
   }, [isMounted, isVisible, progress]);
 
   return { progress, isMounted };
+}
+
+/** @returns {boolean} whether this is the topmost open overlay */
+function useIsTopmost(isVisible) {
+  const id = useId();
+  useEffect(
+    () => (isVisible ? registerOverlay(id) : undefined),
+    [id, isVisible]
+  );
+  return useOverlayStore(state => state.openIds.at(-1) === id);
+}
+
+function useAndroidBackButton(isEnabled, onPress) {
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') return undefined;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
+      return true;
+    });
+    return () => listener.remove();
+  }, [isEnabled]);
 }
 
 /**
@@ -67,22 +91,20 @@ export function Overlay({
     transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
   }));
 
-  useEffect(() => (isVisible ? registerOverlay() : undefined), [isVisible]);
+  const isTopmost = useIsTopmost(isVisible);
+  useAndroidBackButton(isTopmost, onClose);
+  useAnnouncement(isVisible ? label : null);
 
+  // `KeyboardAvoidingView` misses a keyboard that opened before it mounted.
   useEffect(() => {
-    if (!isVisible || Platform.OS !== 'android') return undefined;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => listener.remove();
-  }, [isVisible, onClose]);
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
 
   if (!isMounted) return null;
   return (
     <Portal>
       <Animated.View
-        aria-hidden={!isVisible}
+        aria-hidden={!isTopmost}
         style={[styles.scrim, !isVisible && styles.closing, fadeStyle]}
       >
         <KeyboardAvoidingView

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useLanguage } from '../hooks/useLanguage';
 import { colors, radii, sizes, spacing } from '../utils/theme';
 import { AppText } from './AppText';
@@ -25,6 +26,7 @@ export function TextField({
   ...props
 }) {
   const textAlign = useLanguage().isRtl && !isLeftToRight ? 'right' : 'left';
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       <AppText aria-hidden variant='label'>

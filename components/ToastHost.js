@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 import ToastManager from 'toastify-react-native';
 
 import { useTabBarClearance } from '../hooks/useTabBarClearance';
@@ -11,7 +12,7 @@ import { Touchable } from './Touchable';
 const DISCLAIMER_CLEARANCE = spacing.xxxl;
 const TONE_ICONS = { success: 'checkmark-circle', error: 'alert-circle' };
 
-function renderToast({ type, text1: message, props: { action }, hide }) {
+function ToastMessage({ type, text1: message, props: { action }, hide }) {
   function runAction() {
     hide();
     action.onPress();
@@ -40,26 +41,52 @@ function renderToast({ type, text1: message, props: { action }, hide }) {
   );
 }
 
+function ToastLayer({ children }) {
+  const paddingBottom = useTabBarClearance() + DISCLAIMER_CLEARANCE;
+  return <View style={[styles.layer, { paddingBottom }]}>{children}</View>;
+}
+
+/**
+ * The library wraps a toast in one accessibility element, inside which VoiceOver
+ * cannot reach the action. The portal moves the toast out of it.
+ */
+function renderToast(toast) {
+  return (
+    <Portal>
+      <ToastLayer>
+        <ToastMessage {...toast} />
+      </ToastLayer>
+    </Portal>
+  );
+}
+
 const RENDERERS = {
   info: renderToast,
   success: renderToast,
   error: renderToast,
 };
 
-/** Renders the toasts of `showToast`. */
-export function ToastHost() {
+/** Renders the toasts of `showToast` above `children` and their overlays. */
+export function ToastHost({ children }) {
   return (
-    <ToastManager
-      config={RENDERERS}
-      position='bottom'
-      bottomOffset={useTabBarClearance() + DISCLAIMER_CLEARANCE}
-      showProgressBar={false}
-      useModal={false}
-    />
+    <Portal.Host>
+      {children}
+      <ToastManager
+        config={RENDERERS}
+        showProgressBar={false}
+        useModal={false}
+      />
+    </Portal.Host>
   );
 }
 
 const styles = StyleSheet.create({
+  layer: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { Toast } from 'toastify-react-native';
 
 import { playHaptic } from './haptics';
@@ -18,6 +18,8 @@ export const LONG_TOAST_DURATION_MS = 5000;
  */
 export function showToast(message, { tone = 'info', action } = {}) {
   if (tone !== 'info') playHaptic(tone);
+  // An open keyboard would cover the toast.
+  Keyboard.dismiss();
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: tone,

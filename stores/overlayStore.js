@@ -1,14 +1,16 @@
 import { create } from 'zustand';
 
-/** Counts open sheets and dialogs, to hide the screen from screen readers. */
-export const useOverlayStore = create(() => ({ openCount: 0 }));
+/** The IDs of the open sheets and dialogs, with the topmost one last. */
+export const useOverlayStore = create(() => ({ openIds: [] }));
 
-function addToOpenCount(change) {
-  useOverlayStore.setState(state => ({ openCount: state.openCount + change }));
-}
-
-/** @returns {() => void} unregisters the overlay */
-export function registerOverlay() {
-  addToOpenCount(1);
-  return () => addToOpenCount(-1);
+/**
+ * @param {string} id
+ * @returns {() => void} unregisters the overlay
+ */
+export function registerOverlay(id) {
+  useOverlayStore.setState(({ openIds }) => ({ openIds: [...openIds, id] }));
+  return () =>
+    useOverlayStore.setState(({ openIds }) => ({
+      openIds: openIds.filter(openId => openId !== id),
+    }));
 }

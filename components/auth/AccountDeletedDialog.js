@@ -59,8 +59,9 @@ export function AccountDeletedDialog() {
 
 const styles = StyleSheet.create({
   dialog: {
+    width: '92%',
     maxWidth: sizes.maxContentWidth,
-    margin: spacing.lg,
+    marginVertical: spacing.lg,
     alignSelf: 'center',
     borderRadius: radii.sheet,
     backgroundColor: colors.card,

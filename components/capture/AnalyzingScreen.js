@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useRecord } from '../../stores/recordStore';
 import { useIsScoreHidden } from '../../stores/settingsStore';
@@ -74,6 +75,10 @@ export function AnalyzingScreen({ kind, session, state }) {
   const draft = useRecord(state.draftId);
   const titleVariant = useIsCompact() ? 'title' : 'display';
   const isTimedOut = state.status === 'timedOut';
+  const title = isTimedOut
+    ? t('analyzing.timeoutTitle')
+    : t(`analyzing.titles.${kind}`);
+  useAnnouncement(title);
   const stageIndex = STAGES.indexOf(state.stage);
   const doneCount =
     draft?.analysisStatus === 'complete' ? STAGES.length : stageIndex;
@@ -106,14 +111,12 @@ export function AnalyzingScreen({ kind, session, state }) {
         progress={Math.min(1, (doneCount + 0.3) / STAGES.length)}
         isScanning={!isTimedOut}
       />
-      <View aria-live='polite' style={styles.text}>
+      <View style={styles.text}>
         <AppText variant='eyebrow' align='center'>
           {t('analyzing.step', { step: stageIndex + 1, total: STAGES.length })}
         </AppText>
         <AppText role='heading' variant={titleVariant} align='center'>
-          {isTimedOut
-            ? t('analyzing.timeoutTitle')
-            : t(`analyzing.titles.${kind}`)}
+          {title}
         </AppText>
         <AppText align='center' color={colors.secondary}>
           {isTimedOut ? t('analyzing.timeoutMessage') : t('analyzing.message')}

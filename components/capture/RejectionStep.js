@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { playHaptic } from '../../services/haptics';
 import { Button } from '../Button';
 import { ButtonPair } from '../ButtonPair';
@@ -14,9 +14,9 @@ export function RejectionStep({ reason, onRetake, onChoosePhoto }) {
   const { t } = useTranslation();
   const title = t(`rejections.${reason}.title`);
 
+  useAnnouncement(title);
   useEffect(() => {
     playHaptic('error');
-    AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
   return (

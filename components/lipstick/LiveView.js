@@ -1,10 +1,11 @@
 import { SkiaPictureView } from '@shopify/react-native-skia';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useStore } from 'zustand';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLipPicture } from '../../hooks/useLipPicture';
 import { useServices } from '../../stores/servicesContext';
 import { colors, spacing } from '../../utils/theme';
@@ -19,9 +20,7 @@ function LiveOverlay({ lipsStore, look, size }) {
 }
 
 function CameraHint({ message, children }) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.hint]}>

@@ -18,7 +18,9 @@ export function OpacitySlider({ opacity, onChange }) {
       <LeftToRightView style={styles.track}>
         <Slider
           tapToSeek
-          aria-label={t('lipstick.opacity')}
+          // The native slider does not translate `aria-` props.
+          accessibilityLabel={t('lipstick.opacity')}
+          accessibilityValue={{ text: percentage }}
           aria-valuetext={percentage}
           minimumValue={OPACITY_RANGE.min}
           maximumValue={OPACITY_RANGE.max}

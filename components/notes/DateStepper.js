@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatCalendarDate } from '../../utils/calendarDate';
@@ -19,6 +19,11 @@ export function DateStepper({ date, onChange }) {
   const { formatDay } = useFormatters();
   const today = formatCalendarDate(new Date());
 
+  function selectDate(newDate) {
+    AccessibilityInfo.announceForAccessibility(formatDay(newDate));
+    onChange(newDate);
+  }
+
   function renderStep(name, icon, dayCount) {
     const nextDate = formatCalendarDate(addDays(parseISO(date), dayCount));
     return (
@@ -28,7 +33,7 @@ export function DateStepper({ date, onChange }) {
         color={colors.accent}
         label={t(`notes.dateSteps.${name}`)}
         disabled={dayCount > 0 && date >= today}
-        onPress={() => onChange(nextDate > today ? today : nextDate)}
+        onPress={() => selectDate(nextDate > today ? today : nextDate)}
       />
     );
   }
@@ -37,12 +42,7 @@ export function DateStepper({ date, onChange }) {
     <View style={styles.stepper}>
       {renderStep('previousWeek', 'arrow-back', -7)}
       {renderStep('previousDay', 'chevron-back', -1)}
-      <AppText
-        aria-live='polite'
-        variant='bodyStrong'
-        align='center'
-        style={styles.date}
-      >
+      <AppText variant='bodyStrong' align='center' style={styles.date}>
         {formatDay(date)}
       </AppText>
       {renderStep('nextDay', 'chevron-forward', 1)}
