@@ -17,6 +17,48 @@ const importZones = LAYERS.map((layer, index) => ({
   from: [...LAYERS.slice(0, index).flat(), ...TOOLING_DIRECTORIES],
 }));
 
+const listProperties = (object, properties) =>
+  properties.map(property => ({
+    object,
+    property,
+    message: 'Node and the browser preview have it, but a phone does not.',
+  }));
+
+/** What Hermes and React Native's polyfills lack. */
+const MISSING_PROPERTIES = [
+  ...listProperties(undefined, [
+    'formatRange',
+    'formatToParts',
+    'isSubsetOf',
+    'symmetricDifference',
+    'toSorted',
+  ]),
+  ...listProperties('Array', ['fromAsync']),
+  ...listProperties('Intl', [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ]),
+  ...listProperties('Map', ['groupBy']),
+  ...listProperties('Object', ['groupBy']),
+  ...listProperties('signal', ['reason', 'throwIfAborted']),
+];
+const MISSING_GLOBALS = [
+  'crypto',
+  'document',
+  'Iterator',
+  'localStorage',
+  'location',
+  'WebAssembly',
+];
+const MISSING_NUMBER_OPTION = {
+  selector: 'Property[key.name=/^(compactDisplay|notation|signDisplay)$/]',
+  message: 'Intl.NumberFormat lacks this option on iOS.',
+};
+
 module.exports = defineConfig([
   globalIgnores([
     '**/.expo/',
@@ -37,6 +79,14 @@ module.exports = defineConfig([
       'no-empty': 'error',
       // Playwright fixtures must destructure their first parameter.
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
+  {
+    files: [...LAYERS.flat(), 'config', 'i18n'].map(name => `${name}/**`),
+    rules: {
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS],
+      'no-restricted-properties': ['error', ...MISSING_PROPERTIES],
+      'no-restricted-syntax': ['error', MISSING_NUMBER_OPTION],
     },
   },
   {
