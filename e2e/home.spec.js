@@ -1,3 +1,4 @@
+import { MAYA } from './support/account';
 import { expect, test } from './support/fixtures';
 import {
   addFaceScan,
@@ -40,6 +41,25 @@ test('the card shows the saved score after a restart, and opens its scan', async
   await phone.launch();
   await getRing(phone.page, `Beauty score: ${face.beautyScore} of 100`).click();
   await expect(phone.page).toHaveURL(`/scan/${id}`);
+});
+
+test('the avatar is an initial, then the newest saved photo', async ({
+  phone,
+}) => {
+  const avatar = phone.page.getByRole('button', {
+    name: phone.t('home.openProfile'),
+  });
+  await phone.signIn(MAYA);
+  await expect(avatar).toHaveText('M');
+
+  const newestScan = await addPastScan(phone, 'skin');
+  await addPastScan(phone, 'face', 7);
+
+  const photoUri = await phone.page.evaluate(
+    scan => globalThis.lumelaServices.captureFiles.getPhotoUri(scan),
+    newestScan
+  );
+  await expect(avatar.locator('img')).toHaveAttribute('src', photoUri);
 });
 
 test('the card shows a pending score', async ({ phone }) => {

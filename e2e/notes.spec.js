@@ -1,3 +1,4 @@
+import { MAYA, syncPhone } from './support/account';
 import { expect, test } from './support/fixtures';
 import { addHistory, addNote } from './support/history';
 
@@ -46,6 +47,28 @@ test('a note with one later scan asks for more scans', async ({ phone }) => {
   await openNotes(phone);
 
   await expect(phone.page.getByText('Not enough scans yet')).toBeVisible();
+});
+
+test('a note edited on a second phone changes on the first', async ({
+  createPhone,
+  phone,
+}) => {
+  const otherPhone = await createPhone();
+  await phone.signIn(MAYA);
+  await addNote(phone, NOTE_TEXT, 1);
+  await syncPhone(phone);
+  await otherPhone.signIn(MAYA);
+  await openNotes(otherPhone);
+
+  await otherPhone.page.getByText(NOTE_TEXT).click();
+  await otherPhone.page.getByLabel('What changed?').fill('More sleep');
+  await otherPhone.page.getByRole('button', { name: 'Save' }).click();
+  await expect(otherPhone.page.getByText('More sleep')).toBeVisible();
+  await syncPhone(otherPhone);
+
+  await phone.launch('/notes');
+  await expect(phone.page.getByText('More sleep')).toBeVisible();
+  await expect(phone.page.getByText(NOTE_TEXT)).toBeHidden();
 });
 
 test.describe('an existing note', () => {

@@ -4,6 +4,15 @@ import { strFromU8, unzipSync } from 'fflate';
 import sharp from 'sharp';
 
 import {
+  addLikes,
+  addReports,
+  createAuthor,
+  createMember,
+  optInToTwins,
+  saveFaceScan,
+  shareScan,
+} from '../dev/seed/members';
+import {
   getSession,
   listServerScanIds,
   MAYA,
@@ -37,6 +46,23 @@ async function deleteAccount(phone) {
   );
 }
 
+/**
+ * Gives `session` a post, a twin profile, and a like and a report on the post
+ * of a new author, who is returned.
+ */
+async function addCommunityActivity(stack, session) {
+  const scan = await saveFaceScan(stack, session);
+  await shareScan(stack, session, scan);
+  await optInToTwins(stack, session, scan);
+  const author = await createAuthor(stack, 'Noor');
+  await addLikes(stack, author.post.id, [session]);
+  await stack.request('POST', `/stars/${author.post.id}/report`, {
+    token: session.token,
+    body: { reason: 'other' },
+  });
+  return author;
+}
+
 async function downloadExport(phone, startKey) {
   await getButton(phone, startKey).click();
   const downloadPromise = phone.page.waitForEvent('download');
@@ -49,16 +75,19 @@ test('acceptance 12: after deleting the account, the same address gets an empty 
   stack,
 }) => {
   const { page } = phone;
+  const request = (path, { token }) => stack.request('GET', path, { token });
   await phone.launch('/sign-in');
   await signInByEmail(phone, stack, MAYA);
   await expect(page.getByText('Hello, Maya')).toBeVisible();
-  const scan = await addFaceScan(phone);
+  await addFaceScan(phone);
   await addNote(phone, 'Started a new moisturiser', 1);
   await syncPhone(phone);
-  await stack.request('POST', '/stars', {
-    token: (await getSession(phone)).token,
-    body: { scanId: scan.id, consent: { isGiven: true, isAdult: true } },
-  });
+  const author = await addCommunityActivity(stack, await getSession(phone));
+  await optInToTwins(stack, author, author.scan);
+  await addReports(stack, author.post.id, 2);
+  const moderator = await createMember(stack, 'Moderator', 'moderator');
+  expect((await request('/moderation', moderator)).posts).toHaveLength(1);
+  expect((await request('/twins', author)).twins).toHaveLength(1);
 
   await deleteAccount(phone);
   await expect(page.getByText('Your account is deleted')).toBeVisible();
@@ -69,14 +98,17 @@ test('acceptance 12: after deleting the account, the same address gets an empty 
   await syncPhone(phone);
   expect(await phone.listRecords()).toEqual([]);
   expect(await listPhotoIds(phone)).toEqual([]);
-  const { token } = await getSession(phone);
-  expect(await stack.request('GET', '/me/export', { token })).toMatchObject({
+  expect(await request('/me/export', await getSession(phone))).toMatchObject({
     scans: [],
     notes: [],
     mediaKeys: [],
+    community: { posts: [], likes: [], reports: [], twinProfile: null },
   });
-  const feed = await stack.request('GET', '/stars?sort=new', { token });
-  expect(feed.posts).toEqual([]);
+  expect((await request('/stars?sort=new', author)).posts).toMatchObject([
+    { id: author.post.id, likeCount: 0 },
+  ]);
+  expect((await request('/moderation', moderator)).posts).toEqual([]);
+  expect((await request('/twins', author)).twins).toEqual([]);
 });
 
 test('scenario 8: a lost deletion reply still erases the phone, and the other phone offers both choices', async ({
@@ -232,6 +264,26 @@ test('the export holds the phone’s and the server’s data', async ({
   expect(strFromU8(files['notes.csv'])).toContain(`"'=新しい化粧水"`);
   expect(JSON.parse(strFromU8(files['server.json'])).user.email).toBe(
     MAYA.email
+  );
+});
+
+test('the export holds the community data and its photos', async ({
+  phone,
+  stack,
+}) => {
+  const author = await addCommunityActivity(stack, await phone.signIn(MAYA));
+  await phone.launch('/export-data');
+
+  const files = await downloadExport(phone, 'export.start');
+
+  const { community } = JSON.parse(strFromU8(files['server.json']));
+  expect(community.likes).toMatchObject([{ postId: author.post.id }]);
+  expect(community.reports).toMatchObject([{ postId: author.post.id }]);
+  expect(Object.keys(files)).toEqual(
+    expect.arrayContaining([
+      `server-media/${community.posts[0].imageKey}.jpg`,
+      `server-media/${community.twinProfile.thumbnailKey}.jpg`,
+    ])
   );
 });
 

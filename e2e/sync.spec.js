@@ -98,7 +98,11 @@ test('deleting the history reaches both phones and the server', async ({
   await expect(otherPhone.page.getByText('No saved scans yet')).toBeVisible();
   await expect.poll(() => listIds(otherPhone)).toEqual([]);
   expect(await listIds(phone)).toEqual([]);
-  expect(await listServerScanIds(stack, session)).toEqual([]);
+  const { token } = session;
+  expect(await stack.request('GET', '/me/export', { token })).toMatchObject({
+    scans: [],
+    notes: [],
+  });
 });
 
 test('scenario 4: a history deleted offline spares the scans that another phone saved meanwhile', async ({
