@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { BottomSheet } from '../components/BottomSheet';
@@ -11,6 +12,9 @@ import { ScreenHeader } from '../components/ScreenHeader';
 import { Section } from '../components/Section';
 import LICENSES from '../config/licenses.json';
 import { spacing } from '../utils/theme';
+
+/** Keeps the leading @ of a package name on the left in Arabic. */
+const LEFT_TO_RIGHT_MARK = '\u200E';
 
 export default function LicensesScreen() {
   const { t } = useTranslation();
@@ -30,7 +34,7 @@ export default function LicensesScreen() {
             {entries.map(entry => (
               <ListRow
                 key={entry.name}
-                title={entry.name}
+                title={LEFT_TO_RIGHT_MARK + entry.name}
                 subtitle={entry.credit}
                 onPress={() => openEntry(entry)}
               />
@@ -44,7 +48,7 @@ export default function LicensesScreen() {
         title={selectedEntry?.name}
       >
         <LeftToRightView>
-          <AppText selectable variant='caption'>
+          <AppText selectable variant='caption' style={styles.licenseText}>
             {selectedEntry?.text}
           </AppText>
         </LeftToRightView>
@@ -52,3 +56,5 @@ export default function LicensesScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ licenseText: { writingDirection: 'ltr' } });

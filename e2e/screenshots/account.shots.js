@@ -115,7 +115,7 @@ test('Profile of a guest', async ({ phone }) => {
   await phone.takeScreenshots('privacy', options);
   await phone.launch('/licenses');
   await phone.takeScreenshots('licenses');
-  await phone.page.getByRole('button', { name: /^face-api/ }).click();
+  await phone.page.getByRole('button', { name: 'face-api' }).click();
   await phone.takeScreenshots('licenses-text');
 });
 
