@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
+import { useLanguage } from '../hooks/useLanguage';
 import { colors, gradients, radii } from '../utils/theme';
 
 /**
@@ -9,12 +10,13 @@ import { colors, gradients, radii } from '../utils/theme';
  * @param {{ value: number | null }} props 0-100; null leaves the track empty
  */
 export function MeterBar({ value, style }) {
+  const startX = useLanguage().isRtl ? 1 : 0;
   return (
     <View aria-hidden style={[styles.track, style]}>
       <LinearGradient
         colors={gradients.rose}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 0 }}
+        start={{ x: startX, y: 0 }}
+        end={{ x: 1 - startX, y: 0 }}
         style={[styles.fill, { width: `${value ?? 0}%` }]}
       />
     </View>

@@ -14,7 +14,7 @@ const SCREEN_NAMES = [
   'tracker',
   'lipstick-photo',
 ];
-/** The size of the screenshots, so that no text is resampled. */
+const OUTPUT_WIDTH = 1600;
 const SCREEN = { width: 390, height: 844 };
 const CORNER_RADIUS = 32;
 const MARGIN = 24;
@@ -37,7 +37,7 @@ async function createLayer(name, index) {
 }
 
 async function composeImage() {
-  await sharp({
+  const fullSizeImage = await sharp({
     create: {
       width: MARGIN + SCREEN_NAMES.length * (SCREEN.width + MARGIN),
       height: SCREEN.height + 2 * MARGIN,
@@ -46,6 +46,10 @@ async function composeImage() {
     },
   })
     .composite(await Promise.all(SCREEN_NAMES.map(createLayer)))
+    .png()
+    .toBuffer();
+  await sharp(fullSizeImage)
+    .resize(OUTPUT_WIDTH)
     .png({ palette: true, effort: 10 })
     .toFile(OUTPUT_PATH);
 }
