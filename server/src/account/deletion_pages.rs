@@ -8,7 +8,9 @@ use utoipa::ToSchema;
 use super::deletion::delete_account;
 use crate::auth::LinkToken;
 use crate::auth::email::LinkParameters;
-use crate::auth::email_requests::{NewEmailRequest, Purpose, find_by_token, send_request};
+use crate::auth::email_requests::{
+    NewEmailRequest, Purpose, delete_request, find_by_token, send_request,
+};
 use crate::domain::{EmailAddress, Language};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::i18n::{BrowserLanguage, get_catalog};
@@ -118,12 +120,7 @@ pub async fn confirm_deletion(
         .await?;
     let Some(user_id) = user_id else {
         // Consumed, so that the link cannot delete an account that is created later.
-        sqlx::query!(
-            "DELETE FROM email_requests WHERE token_hash = $1",
-            request.token_hash
-        )
-        .execute(&state.pool)
-        .await?;
+        delete_request(&state.pool, &request.token_hash).await?;
         return Page::new(catalog, &catalog.no_account_page, Action::None)
             .with_contact(&state.config.contact_email)
             .respond(StatusCode::OK);

@@ -62,12 +62,7 @@ pub async fn send_request(
     let outcome = state.mailer.send(request.recipient, email).await;
     if outcome.is_err() {
         // An unsent e-mail must neither count towards the limit nor supersede the previous code.
-        sqlx::query!(
-            "DELETE FROM email_requests WHERE token_hash = $1",
-            token_hash
-        )
-        .execute(&state.pool)
-        .await?;
+        delete_request(&state.pool, &token_hash).await?;
     }
     outcome
 }
@@ -87,6 +82,17 @@ pub async fn find_by_token(
     )
     .fetch_optional(executor)
     .await
+}
+
+/// Invalidates the link of the request that `token_hash` names.
+pub async fn delete_request(pool: &PgPool, token_hash: &str) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM email_requests WHERE token_hash = $1",
+        token_hash
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
 }
 
 /// Begins a transaction that excludes all others for `email`, which may have no row to lock yet.

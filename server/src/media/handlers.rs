@@ -7,6 +7,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::access::is_readable;
+use super::store::build_not_found_error;
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::state::AppState;
@@ -61,7 +62,7 @@ pub async fn get_media(
     key: web::Path<Uuid>,
 ) -> ApiResult<HttpResponse> {
     if !is_readable(&state.pool, *key, &user).await? {
-        return Err(ApiError::new(ErrorCode::NotFound, "no media has this key"));
+        return Err(build_not_found_error());
     }
     let jpeg = state.media.read(*key).await?;
     Ok(HttpResponse::Ok()
@@ -91,7 +92,7 @@ pub async fn delete_media(
     .fetch_optional(&state.pool)
     .await?;
     match is_referenced {
-        None => Err(ApiError::new(ErrorCode::NotFound, "no media has this key")),
+        None => Err(build_not_found_error()),
         Some(true) => Err(ApiError::new(
             ErrorCode::MediaInUse,
             "media is still referenced",

@@ -68,7 +68,7 @@ impl MediaStore {
     /// Returns the JPEG. The caller authorises access to `key`.
     pub async fn read(&self, key: Uuid) -> ApiResult<Bytes> {
         let jpeg = self.objects.read(key).await.map_err(build_outage_error)?;
-        jpeg.ok_or_else(|| ApiError::new(ErrorCode::NotFound, "no media has this key"))
+        jpeg.ok_or_else(build_not_found_error)
     }
 
     /// Deletes expired media: all of it, or only those among `keys`.
@@ -164,6 +164,10 @@ impl MediaStore {
         transaction.commit().await?;
         Ok(key)
     }
+}
+
+pub(super) fn build_not_found_error() -> ApiError {
+    ApiError::new(ErrorCode::NotFound, "no media has this key")
 }
 
 fn build_outage_error(cause: anyhow::Error) -> ApiError {
