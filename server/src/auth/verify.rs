@@ -123,6 +123,16 @@ async fn check_code(
 /// Consumes `request` together with its resends, and signs its address in.
 async fn redeem_request(state: &AppState, request: EmailRequest) -> ApiResult<Session> {
     let mut transaction = lock_address(&state.pool, &request.email).await?;
+    // The no-op update makes RETURNING yield an existing row too. It also locks the user before
+    // the requests, which is the order of an account deletion.
+    let user_id = sqlx::query_scalar!(
+        "INSERT INTO users (email, language) VALUES ($1, $2)
+        ON CONFLICT (email) DO UPDATE SET language = users.language RETURNING id",
+        request.email,
+        request.language as Language,
+    )
+    .fetch_one(&mut *transaction)
+    .await?;
     let consumed_hashes = sqlx::query_scalar!(
         "DELETE FROM email_requests WHERE email = $1 AND code_challenge = $2 RETURNING token_hash",
         request.email,
@@ -133,15 +143,6 @@ async fn redeem_request(state: &AppState, request: EmailRequest) -> ApiResult<Se
     if !consumed_hashes.contains(&request.token_hash) {
         return Err(create_expired_error());
     }
-    // The no-op update makes RETURNING yield an existing row too.
-    let user_id = sqlx::query_scalar!(
-        "INSERT INTO users (email, language) VALUES ($1, $2)
-        ON CONFLICT (email) DO UPDATE SET language = users.language RETURNING id",
-        request.email,
-        request.language as Language,
-    )
-    .fetch_one(&mut *transaction)
-    .await?;
     let session = create_session(&mut transaction, &state.session_keys, user_id).await?;
     transaction.commit().await?;
     Ok(session)

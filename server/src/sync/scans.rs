@@ -139,6 +139,15 @@ pub async fn delete_scans(
 async fn replace_with_tombstones(pool: &PgPool, user_id: Uuid, ids: &[Uuid]) -> ApiResult<()> {
     let mut transaction = lock_user(pool, user_id).await?;
     let base_revision = reserve_revisions(&mut transaction, user_id, ids.len()).await?;
+    // In ID order, as an account deletion locks the posts that its user liked or reported. The
+    // cascade's own order would deadlock with it.
+    sqlx::query!(
+        "SELECT FROM posts WHERE author_id = $1 AND scan_id = ANY($2) ORDER BY id FOR UPDATE",
+        user_id,
+        ids,
+    )
+    .execute(&mut *transaction)
+    .await?;
     sqlx::query!(
         "WITH deleted AS (DELETE FROM scans WHERE user_id = $1 AND id = ANY($2))
         INSERT INTO scan_tombstones (user_id, id, revision)

@@ -206,3 +206,33 @@ async fn form_reports_an_smtp_outage_and_keeps_the_address() {
 
     assert!(page.contains("We could not send the e-mail.") && page.contains("ada@example.com"));
 }
+
+#[tokio::test]
+async fn a_sign_in_during_the_deletion_does_not_deadlock() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    user.upload_photo().await;
+    let link_body = app.request_sign_in(&user.email).await.build_link_body();
+    // Pauses the deletion after it has locked the user.
+    let mut blocker = app.pool.begin().await.unwrap();
+    sqlx::query("SELECT FROM media FOR UPDATE")
+        .execute(&mut *blocker)
+        .await
+        .unwrap();
+
+    let (deletion, sign_in, ()) = tokio::join!(
+        user.client.delete("/me"),
+        async {
+            app.wait_for_blocked_queries(1).await;
+            app.guest.post("/auth/verify", &link_body).await
+        },
+        async {
+            app.wait_for_blocked_queries(2).await;
+            blocker.rollback().await.unwrap();
+        },
+    );
+
+    deletion.assert_status(204);
+    sign_in.assert_error(400, "sign_in_expired");
+    assert_eq!(app.count_rows("users").await, 0);
+}

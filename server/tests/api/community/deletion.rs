@@ -69,6 +69,33 @@ async fn simultaneous_deletions_of_users_who_liked_each_other_keep_counts_exact(
 }
 
 #[tokio::test]
+async fn deleting_scans_locks_their_posts_in_id_order() {
+    let app = TestApp::start().await;
+    let author = app.create_user().await;
+    let posts = join_all((0..8).map(|_| author.create_post())).await;
+    let scan_ids = list_field(&json!(posts), "scanId");
+    let mut blocker = app.pool.begin().await.unwrap();
+    sqlx::query("SELECT FROM posts ORDER BY id LIMIT 1 FOR UPDATE")
+        .execute(&mut *blocker)
+        .await
+        .unwrap();
+
+    let body = json!({ "ids": scan_ids });
+    let (reply, lockable_count) = tokio::join!(author.client.post("/scans/delete", &body), async {
+        app.wait_for_blocked_queries(1).await;
+        let rows = sqlx::query("SELECT FROM posts FOR UPDATE SKIP LOCKED")
+            .fetch_all(&mut *blocker)
+            .await
+            .unwrap();
+        blocker.rollback().await.unwrap();
+        rows.len()
+    });
+
+    reply.assert_status(204);
+    assert_eq!(lockable_count, posts.len());
+}
+
+#[tokio::test]
 async fn export_lists_the_community_data_without_the_embedding() {
     let app = TestApp::start().await;
     let (user, other) = (app.create_twin(0.0).await, app.create_user().await);

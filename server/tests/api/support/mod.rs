@@ -14,6 +14,7 @@ mod store;
 use std::collections::HashMap;
 use std::path::PathBuf;
 use std::process::Output;
+use std::time::Duration;
 
 use serde_json::{Value, json};
 use sha2::{Digest, Sha256};
@@ -178,6 +179,20 @@ impl TestApp {
             .fetch_one(&self.pool)
             .await
             .unwrap()
+    }
+
+    /// Returns once `count` queries wait for a lock.
+    pub async fn wait_for_blocked_queries(&self, count: i64) {
+        let blocked_queries =
+            "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+        let polling = async {
+            while self.count_rows(blocked_queries).await < count {
+                tokio::time::sleep(Duration::from_millis(10)).await;
+            }
+        };
+        tokio::time::timeout(Duration::from_secs(30), polling)
+            .await
+            .expect("fewer than `count` queries wait for a lock");
     }
 
     pub fn list_stored_objects(&self) -> Vec<PathBuf> {
