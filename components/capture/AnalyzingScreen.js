@@ -73,7 +73,8 @@ function StageList({ kind, doneCount, isTimedOut }) {
 export function AnalyzingScreen({ kind, session, state }) {
   const { t } = useTranslation();
   const draft = useRecord(state.draftId);
-  const titleVariant = useIsCompact() ? 'title' : 'display';
+  const isCompact = useIsCompact();
+  const titleVariant = isCompact ? 'title' : 'display';
   const isTimedOut = state.status === 'timedOut';
   const title = isTimedOut
     ? t('analyzing.timeoutTitle')
@@ -122,7 +123,9 @@ export function AnalyzingScreen({ kind, session, state }) {
           {isTimedOut ? t('analyzing.timeoutMessage') : t('analyzing.message')}
         </AppText>
       </View>
-      <StageList kind={kind} doneCount={doneCount} isTimedOut={isTimedOut} />
+      {!(isCompact && isTimedOut) && (
+        <StageList kind={kind} doneCount={doneCount} isTimedOut={isTimedOut} />
+      )}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useHistoryScans } from '../../stores/recordStore';
 import { getMetricsOfKind, METRICS } from '../../utils/metrics';
 import { getLevel } from '../../utils/metricLevels';
@@ -17,6 +18,7 @@ import { ChangeChip } from './ChangeChip';
 function MetricTile({ scan, metric, isSelected, onSelect }) {
   const { t } = useTranslation();
   const { formatMetric } = useFormatters();
+  const isCompact = useIsCompact();
   const value = metric.readValue(scan);
   return (
     <Card
@@ -26,7 +28,7 @@ function MetricTile({ scan, metric, isSelected, onSelect }) {
       style={[styles.tile, isSelected && styles.selectedTile]}
     >
       <AppText variant='label'>{t(`metrics.${metric.name}`)}</AppText>
-      <View style={styles.valueRow}>
+      <View style={!isCompact && styles.valueRow}>
         <AppText variant='score' testID={`${metric.name}-value`}>
           {formatMetric(metric, value)}
         </AppText>

@@ -157,17 +157,18 @@ test('Profile of a user', async ({ phone }) => {
     'profile.deleteAccount.label',
     'profile.deleteAccount.confirm'
   );
-  await phone.page
-    .getByText(phone.t('profile.deleteAccount.pendingMessage'))
-    .scrollIntoViewIfNeeded();
-  await phone.takeScreenshots('profile-deletion-pending');
+  await phone.takeScreenshots('profile-deletion-pending', {
+    scrollTarget: phone.page.getByText(
+      phone.t('profile.deleteAccount.pendingMessage')
+    ),
+  });
 });
 
 test('Profile of a moderator', async ({ phone }) => {
   await phone.signIn({ ...MAYA, role: 'moderator' });
   await phone.launch('/profile');
-  await captureState(phone, 'profile-moderator', 'moderation.title', {
-    isScrollable: true,
+  await phone.takeScreenshots('profile-moderator', {
+    scrollTarget: getButton(phone, 'moderation.title'),
   });
   await getButton(phone, 'community.rulesTitle').click();
   await phone.takeScreenshots('profile-rules');

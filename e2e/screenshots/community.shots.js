@@ -106,8 +106,9 @@ test('sharing, My posts and Moderation', async ({ phone, stack }) => {
     );
   }
   await getButton(phone, 'share.confirm').click();
-  await phone.page.getByRole('alert').waitFor();
-  await phone.takeScreenshots('share-limit');
+  await phone.takeScreenshots('share-limit', {
+    scrollTarget: phone.page.getByRole('alert'),
+  });
 
   await addReports(stack, posts[1].id, 5);
   await stack.request('DELETE', `/stars/${posts[2].id}`, {

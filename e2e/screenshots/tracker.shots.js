@@ -38,6 +38,9 @@ test('Tracker and Compare', async ({ phone }) => {
   await phone.takeScreenshots('compare', { isScrollable: true });
   await page.getByRole('radio', { name: t('compare.views.slider') }).click();
   await phone.takeScreenshots('compare-slider');
+  await phone.takeScreenshots('compare-table', {
+    scrollTarget: page.getByTestId('compare-goldenDeviationPct'),
+  });
 });
 
 test('pending and refused rows', async ({ phone }) => {
@@ -53,7 +56,7 @@ test('pending and refused rows', async ({ phone }) => {
     skin: null,
   });
   await phone.takeScreenshots('tracker-pending-refused', {
-    isScrollable: true,
+    scrollTarget: getButton(phone, 'common.retake'),
   });
 
   await getButton(phone, 'common.delete').click();
@@ -64,11 +67,11 @@ test('rows that are on this phone only', async ({ phone }) => {
   await addHistory(phone, 'face', FACE_VALUES.slice(0, 2));
   await phone.signIn(MAYA);
   await phone.launch('/tracker');
-  await phone.page
-    .getByText(phone.t('tracker.onThisPhoneOnly'))
-    .last()
-    .scrollIntoViewIfNeeded();
-  await phone.takeScreenshots('tracker-phone-only', { isScrollable: true });
+  await phone.takeScreenshots('tracker-phone-only', {
+    scrollTarget: phone.page
+      .getByText(phone.t('tracker.onThisPhoneOnly'))
+      .first(),
+  });
 });
 
 test('routine notes', async ({ phone }) => {

@@ -154,9 +154,11 @@ export async function openPhone({
      * Writes `screenshots/LANGUAGE/SIZE/NAME.png` at both phone sizes.
      *
      * @param {string} name
-     * @param {{ isScrollable?: boolean }} [options] Adds a tall size that shows the whole page.
+     * @param {object} [options]
+     * @param {boolean} [options.isScrollable] Adds a tall size that shows the whole page.
+     * @param {import('@playwright/test').Locator} [options.scrollTarget] Centred at each size.
      */
-    async takeScreenshots(name, { isScrollable = false } = {}) {
+    async takeScreenshots(name, { isScrollable = false, scrollTarget } = {}) {
       for (const size of [
         ...(isScrollable ? ['tall'] : []),
         'small',
@@ -164,6 +166,9 @@ export async function openPhone({
       ]) {
         await page.setViewportSize(VIEWPORTS[size]);
         await page.waitForTimeout(LAYOUT_SETTLE_MS);
+        await scrollTarget?.evaluate(element =>
+          element.scrollIntoView({ block: 'center' })
+        );
         await page.screenshot({
           path: path.join(SCREENSHOT_DIRECTORY, language, size, `${name}.png`),
         });
