@@ -1,6 +1,7 @@
 import { useRecord } from '../stores/recordStore';
 import { compareOldestFirst, isComparable } from '../utils/scanHistory';
 import { useFormatters } from './useFormatters';
+import { useIsCompact } from './useIsCompact';
 import { useVisibleMetrics } from './useVisibleMetrics';
 
 /**
@@ -20,7 +21,9 @@ import { useVisibleMetrics } from './useVisibleMetrics';
  * @returns {Comparison | null} Null unless both are complete scans of one kind.
  */
 export function useComparison(firstId, secondId) {
-  const { formatDay, formatTime } = useFormatters();
+  const { formatDate, formatDay, formatTime } = useFormatters();
+  // "Today" overflows a compact table column in some languages.
+  const formatCaptureDay = useIsCompact() ? formatDate : formatDay;
   const visibleMetrics = useVisibleMetrics();
   const scans = [useRecord(firstId), useRecord(secondId)];
   const kind = scans[0]?.kind;
@@ -33,7 +36,7 @@ export function useComparison(firstId, secondId) {
   const [oldScan, newScan] = scans.sort(compareOldestFirst);
   const isOneDay =
     formatDay(oldScan.capturedAt) === formatDay(newScan.capturedAt);
-  const format = isOneDay ? formatTime : formatDay;
+  const format = isOneDay ? formatTime : formatCaptureDay;
   return {
     oldScan,
     newScan,

@@ -27,7 +27,7 @@ function ScanTile({ kind, icon, title, subtitle, isFilled, children }) {
         />
         {children}
       </View>
-      <View>
+      <View style={styles.text}>
         <AppText variant={isCompact ? 'subtitle' : 'title'} color={color}>
           {title}
         </AppText>
@@ -87,6 +87,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     height: 40,
   },
+  // A long word extends into the padding instead of breaking.
+  text: { marginEnd: -spacing.md },
   whiteBadge: { backgroundColor: colors.card },
   swatches: { flexDirection: 'row', alignItems: 'center' },
   swatch: {

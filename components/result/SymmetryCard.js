@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path } from 'react-native-svg';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { MAX_SCORE, METRICS } from '../../utils/metrics';
 import { getLevel } from '../../utils/metricLevels';
 import { colors, spacing } from '../../utils/theme';
@@ -64,9 +65,10 @@ function SymmetryGauge({ symmetry }) {
 /** The symmetry gauge, and what its value means. */
 export function SymmetryCard({ scan }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const { symmetry } = scan.face;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
       <SymmetryGauge symmetry={symmetry} />
       <View style={styles.text}>
         <AppText role='heading' variant='subtitle'>
@@ -83,6 +85,7 @@ export function SymmetryCard({ scan }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  compactCard: { gap: spacing.md, padding: spacing.md },
   gauge: { alignItems: 'center', width: WIDTH, paddingTop: spacing.xl },
   value: { lineHeight: 34 },
   text: { flex: 1, gap: spacing.xxs },
