@@ -36,7 +36,7 @@ export function NoteSheet({ editor }) {
         label={t('notes.textLabel')}
         hint={t('notes.textHint')}
         error={editor.error}
-        defaultValue={draft.text}
+        value={draft.text}
         onChangeText={text => editor.changeDraft({ text })}
         onSubmitEditing={editor.saveNote}
         returnKeyType='done'
