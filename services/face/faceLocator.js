@@ -19,10 +19,16 @@ import {
 } from '../../utils/face/landmarkDecoding';
 import { averageWithMirror } from '../../utils/face/mirrorAverage';
 import { PhotoRejectedError } from '../../utils/face/photoRejection';
-import { getTileRegions, getZoomRegions } from '../../utils/face/searchRegions';
+import {
+  getTileRegions,
+  getZoomRegions,
+  hasWideTileOverlap,
+} from '../../utils/face/searchRegions';
 
 /** An ear can reach a presence logit of about 0, and a clear face exceeds 10. */
 const MIN_SECOND_FACE_LOGIT = 4;
+/** The detector underestimates a face that is wider than this fraction of a tile. */
+const MAX_TILE_FACE_FRACTION = 0.7;
 
 /** Whether the centre of `region` lies inside the box of one of `faces`. */
 function isOnKnownFace({ centerX, centerY }, faces) {
@@ -76,19 +82,32 @@ export function createFaceLocator({ readRegion, runModel }) {
     return faces;
   }
 
-  /** Stops searching once it has found two faces. */
+  /** Stops searching once there are two faces. */
+  async function addTileFaces(knownFaces, image, tiles) {
+    let faces = knownFaces;
+    for (const tile of tiles) {
+      if (faces.length > 1) break;
+      faces = await addFaces(faces, image, tile);
+    }
+    return faces;
+  }
+
   async function findFaces(image) {
     const size = [image.width(), image.height()];
+    const tiles = getTileRegions(...size);
+    // For most selfies the tiles suffice, which saves a run of the detector.
+    if (hasWideTileOverlap(...size)) {
+      const faces = await addTileFaces([], image, tiles);
+      const maxWidth = MAX_TILE_FACE_FRACTION * tiles[0].side;
+      const fitsTile = face => getLandmarkBounds(face).width <= maxWidth;
+      if (faces.length > 0 && faces.every(fitsTile)) return faces;
+    }
     let faces = [];
     for (const region of getZoomRegions(...size)) {
       if (faces.length > 0) break;
       faces = await addFaces(faces, image, region);
     }
-    for (const tile of getTileRegions(...size)) {
-      if (faces.length > 1) break;
-      faces = await addFaces(faces, image, tile);
-    }
-    return faces;
+    return addTileFaces(faces, image, tiles);
   }
 
   async function refineLandmarks(image, points) {

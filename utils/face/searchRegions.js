@@ -8,6 +8,8 @@ const MAX_TILE_ASPECT_RATIO = 0.85;
 const SQUARE_IMAGE_TILE_FRACTION = 0.65;
 /** A face narrower than this fraction of a tile lies whole in one of the tiles. */
 const MIN_TILE_OVERLAP = 0.2;
+/** From this ratio of short to long side, two tiles overlap by half or more. */
+const MIN_HALF_OVERLAP_ASPECT_RATIO = 2 / 3;
 
 /** @returns {import('./cropRegions').Region[]} The image with ever wider margins. */
 export function getZoomRegions(width, height) {
@@ -45,5 +47,17 @@ export function getTileRegions(width, height) {
       side,
       angle: 0,
     }))
+  );
+}
+
+/**
+ * Whether the tiles overlap so far that one of them shows at least three
+ * quarters of any face that is smaller than a tile, as in a 3:4 photo.
+ */
+export function hasWideTileOverlap(width, height) {
+  const aspectRatio = Math.min(width, height) / Math.max(width, height);
+  return (
+    aspectRatio >= MIN_HALF_OVERLAP_ASPECT_RATIO &&
+    aspectRatio <= MAX_TILE_ASPECT_RATIO
   );
 }
