@@ -11,6 +11,7 @@ import {
 import {
   EMBEDDING_INPUT_SIZE,
   getEmbeddingRegion,
+  orientFacePixels,
 } from '../../utils/face/embeddingRegion';
 import {
   estimateLight,
@@ -97,7 +98,9 @@ export function createFacePipeline({ readRegion, encodeRegion, runModel }) {
 
   async function computeEmbedding(image, landmarks) {
     const region = getEmbeddingRegion(toImagePixels(landmarks, image));
-    const pixels = readRegion(image, region, EMBEDDING_INPUT_SIZE);
+    const pixels = orientFacePixels(
+      readRegion(image, region, EMBEDDING_INPUT_SIZE)
+    );
     const input = createInputTensor(pixels, INPUT_RANGES.embedding);
     const [embedding] = await runModel('embedding', input);
     return Array.from(embedding, value => roundTo(value, 6));
