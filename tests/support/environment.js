@@ -6,5 +6,7 @@ module.exports = class extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     this.global.CanvasKit = await initCanvasKit();
+    // CanvasKit runs outside the sandbox, and checks colours with `instanceof`.
+    this.global.Float32Array = Float32Array;
   }
 };

@@ -84,21 +84,28 @@ export function getOpenness({ upperInner, lowerInner }) {
   return Math.max(0, Math.min(1, (gap - CLOSED_GAP) / (OPEN_GAP - CLOSED_GAP)));
 }
 
-/**
- * A Catmull-Rom spline through `points`.
- * @returns {number[][]} The arguments of one `cubicTo` call a segment.
- */
-export function getSplineSegments(points) {
-  return points.slice(1).map((end, index) => {
-    const start = points[index];
-    const before = points[index - 1] ?? start;
-    const after = points[index + 2] ?? end;
-    return [
-      start[0] + (end[0] - before[0]) / 6,
-      start[1] + (end[1] - before[1]) / 6,
-      end[0] - (after[0] - start[0]) / 6,
-      end[1] - (after[1] - start[1]) / 6,
-      ...end,
-    ];
-  });
+/** One coordinate of a Catmull-Rom segment, at `t` from `start` to `end`. */
+function interpolateCubic(before, start, end, after, t) {
+  const quadratic = 2 * before - 5 * start + 4 * end - after;
+  const cubic = 3 * (start - end) + after - before;
+  return start + (t * (end - before + t * (quadratic + t * cubic))) / 2;
+}
+
+/** @returns {number[][]} Points of a Catmull-Rom spline through `points`. */
+export function sampleSpline(points, samplesPerSegment) {
+  const samples = [points[0]];
+  for (let index = 1; index < points.length; index++) {
+    const start = points[index - 1];
+    const end = points[index];
+    const before = points[index - 2] ?? start;
+    const after = points[index + 1] ?? end;
+    for (let step = 1; step <= samplesPerSegment; step++) {
+      const t = step / samplesPerSegment;
+      samples.push([
+        interpolateCubic(before[0], start[0], end[0], after[0], t),
+        interpolateCubic(before[1], start[1], end[1], after[1], t),
+      ]);
+    }
+  }
+  return samples;
 }
