@@ -1,11 +1,12 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 /** Production directories, from the outermost layer to the innermost. */
 const LAYERS = [
   ['app'],
-  ['components', 'hooks'],
+  ['components'],
+  ['hooks'],
   ['stores'],
   ['services'],
   ['utils'],
@@ -73,9 +74,18 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'parent', 'sibling', 'index'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'import/no-restricted-paths': ['error', { zones: importZones }],
       // `fast-check` and `i18next` document their default export's members.
       'import/no-named-as-default-member': 'off',
+      'max-lines': ['error', 300],
       'no-empty': 'error',
       // Playwright fixtures must destructure their first parameter.
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],

@@ -13,8 +13,8 @@ import Svg, {
 
 import { colors } from '../../utils/theme';
 import { MirroredPath } from './MirroredPath';
-import { Sparkle } from './Sparkle';
 import { PORTRAIT_STYLES } from './portraitStyles';
+import { Sparkle } from './Sparkle';
 
 export const PORTRAIT_ASPECT_RATIO = 240 / 292;
 

@@ -5,8 +5,8 @@ import Svg, { Defs, Path } from 'react-native-svg';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { MAX_SCORE, METRICS } from '../../utils/metrics';
 import { getLevel } from '../../utils/metricLevels';
+import { MAX_SCORE, METRICS } from '../../utils/metrics';
 import { colors, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';

@@ -1,7 +1,7 @@
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 
-import { useTabBarClearance } from '../../hooks/useTabBarClearance';
 import { useAccountAction } from '../../hooks/useAccountAction';
+import { useTabBarClearance } from '../../hooks/useTabBarClearance';
 import { useServices } from '../../stores/servicesContext';
 import { useUser } from '../../stores/sessionStore';
 import { colors, radii, spacing } from '../../utils/theme';

@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PENDING_VALUE } from '../../i18n/formatters';
 import { useFormatters } from '../../hooks/useFormatters';
+import { PENDING_VALUE } from '../../i18n/formatters';
 import { useUser } from '../../stores/sessionStore';
 import { useIsScoreHidden } from '../../stores/settingsStore';
 import { getDisplayedShape } from '../../utils/displayedShape';
