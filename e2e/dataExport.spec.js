@@ -4,6 +4,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import sharp from 'sharp';
 
 import { MAYA, syncPhone } from './support/account';
+import { addCommunityActivity } from './support/community';
 import { getButton, pressRow } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { addFaceScan, addNote } from './support/history';

@@ -1,12 +1,4 @@
-import {
-  addLikes,
-  addReports,
-  createAuthor,
-  createMember,
-  optInToTwins,
-  saveFaceScan,
-  shareScan,
-} from '../dev/seed/members';
+import { addReports, createMember, optInToTwins } from '../dev/seed/members';
 import {
   getSession,
   listServerScanIds,
@@ -15,6 +7,7 @@ import {
   signInByEmail,
   syncPhone,
 } from './support/account';
+import { addCommunityActivity } from './support/community';
 import {
   answerDialog,
   confirmRow,
@@ -38,23 +31,6 @@ async function deleteAccount(phone) {
     'profile.deleteAccount.label',
     'profile.deleteAccount.confirm'
   );
-}
-
-/**
- * Gives `session` a post, a twin profile, and a like and a report on the post
- * of a new author, who is returned.
- */
-async function addCommunityActivity(stack, session) {
-  const scan = await saveFaceScan(stack, session);
-  await shareScan(stack, session, scan);
-  await optInToTwins(stack, session, scan);
-  const author = await createAuthor(stack, 'Noor');
-  await addLikes(stack, author.post.id, [session]);
-  await stack.request('POST', `/stars/${author.post.id}/report`, {
-    token: session.token,
-    body: { reason: 'other' },
-  });
-  return author;
 }
 
 test('acceptance 12: after deleting the account, the same address gets an empty app', async ({

@@ -1,4 +1,11 @@
-import { createMember } from '../../dev/seed/members';
+import {
+  addLikes,
+  createAuthor,
+  createMember,
+  optInToTwins,
+  saveFaceScan,
+  shareScan,
+} from '../../dev/seed/members';
 import { getButton } from './controls';
 
 /** Signs `phone` in to an existing session and launches it on `route`. */
@@ -50,4 +57,21 @@ export async function reportPost(phone, name) {
   for (const key of ['report.action', 'report.reasons.offensive']) {
     await getButton(phone, key).click();
   }
+}
+
+/**
+ * Gives `session` a post, a twin profile, and a like and a report on the post
+ * of a new author, who is returned.
+ */
+export async function addCommunityActivity(stack, session) {
+  const scan = await saveFaceScan(stack, session);
+  await shareScan(stack, session, scan);
+  await optInToTwins(stack, session, scan);
+  const author = await createAuthor(stack, 'Noor');
+  await addLikes(stack, author.post.id, [session]);
+  await stack.request('POST', `/stars/${author.post.id}/report`, {
+    token: session.token,
+    body: { reason: 'other' },
+  });
+  return author;
 }
