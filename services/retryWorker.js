@@ -89,8 +89,8 @@ export function createRetryWorker({ task, connectivity }) {
         // A response to the running task is no recovery: its next request can fail again.
         if (!isRunning) {
           failureCount = 0;
+          schedule();
         }
-        schedule();
       });
       schedule();
       return () => {

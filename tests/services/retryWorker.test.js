@@ -70,3 +70,12 @@ test('Retry-After extends the delay', async () => {
 
   expect(task).toHaveBeenCalledTimes(1);
 });
+
+test("a task's own response does not run it again", async () => {
+  connectivity.setServerReachable(false);
+  const task = startWorker(() => connectivity.setServerReachable(true));
+
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(task).toHaveBeenCalledTimes(1);
+});
