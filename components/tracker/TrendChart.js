@@ -153,7 +153,7 @@ export function TrendChart({
               yMin={ticks[0]}
               yMax={ticks.at(-1)}
               contentInset={CONTENT_INSET}
-              {...LINE_PROPS}
+              svg={LINE_STYLE}
             >
               <ChartBackground
                 belowChart
@@ -170,16 +170,10 @@ export function TrendChart({
   );
 }
 
-// The library passes its animation props on to the SVG path; null omits them.
-const LINE_PROPS = {
-  animate: null,
-  animationDuration: null,
-  svg: {
-    renderPlaceholder: null,
-    stroke: colors.primary,
-    strokeWidth: 2,
-    strokeLinejoin: 'round',
-  },
+const LINE_STYLE = {
+  stroke: colors.primary,
+  strokeWidth: 2,
+  strokeLinejoin: 'round',
 };
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 
 import { getDevAddresses } from '../addresses';
+import './ignoreChartWarnings';
 
 // End-to-end tests start a stack per test and inject its addresses.
 const addresses =
