@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompact } from '../hooks/useIsCompact';
 import { spacing } from '../utils/theme';
 import { AppText } from './AppText';
 
@@ -12,11 +13,12 @@ import { AppText } from './AppText';
  * @param {import('react').ReactNode} [props.trailing] e.g. a small `Button`
  */
 export function PageTitle({ eyebrow, title, trailing, style }) {
+  const titleVariant = useIsCompact() ? 'title' : 'display';
   return (
     <View style={[styles.row, style]}>
       <View style={styles.text}>
         <AppText variant='eyebrow'>{eyebrow}</AppText>
-        <AppText role='heading' variant='display'>
+        <AppText role='heading' variant={titleVariant}>
           {title}
         </AppText>
       </View>
