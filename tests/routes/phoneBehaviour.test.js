@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
-import { showToast } from '../../services/toast';
 import { i18n } from '../../i18n';
+import { showToast } from '../../services/toast';
 import { closeDialog } from '../../stores/dialogStore';
 import { renderApp, settleScreen } from './renderApp';
 
