@@ -12,11 +12,13 @@ const SCREEN_NAMES = [
   'face-result',
   'skin-result',
   'tracker',
-  'lipstick-photo',
+  'lipstick-live',
 ];
 const OUTPUT_WIDTH = 1600;
-const SCREEN = { width: 390, height: 844 };
-const CORNER_RADIUS = 32;
+/** Stands in for the safe areas, which the browser preview lacks. */
+const SAFE_AREA = { top: 20, bottom: 8 };
+const SCREEN = { width: 390, height: 844 + SAFE_AREA.top + SAFE_AREA.bottom };
+const CORNER_RADIUS = 40;
 const MARGIN = 24;
 
 const createOutline = attributes =>
@@ -28,6 +30,7 @@ const createOutline = attributes =>
 async function createLayer(name, index) {
   const border = `fill="none" stroke="${colors.inputBorder}" stroke-width="2"`;
   const input = await sharp(path.join(SCREENSHOT_DIRECTORY, `${name}.png`))
+    .extend({ ...SAFE_AREA, extendWith: 'copy' })
     .composite([
       { input: createOutline('fill="black"'), blend: 'dest-in' },
       { input: createOutline(border) },

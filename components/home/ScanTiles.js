@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     height: 40,
   },
   // A long word extends into the padding instead of breaking.
-  text: { marginEnd: -spacing.md },
+  text: { marginEnd: -spacing.sm },
   whiteBadge: { backgroundColor: colors.card },
   swatches: { flexDirection: 'row', alignItems: 'center' },
   swatch: {

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { useLanguage } from '../../hooks/useLanguage';
 import { OPACITY_RANGE } from '../../utils/lipstick/lipLook';
 import { colors, sizes, spacing } from '../../utils/theme';
 import { AppText } from '../AppText';
@@ -12,7 +11,6 @@ import { LeftToRightView } from '../LeftToRightView';
 /** @param {{opacity: number, onChange: (opacity: number) => void}} props In percent. */
 export function OpacitySlider({ opacity, onChange }) {
   const { t } = useTranslation();
-  const { isRtl } = useLanguage();
   const percentage = useFormatters().formatPercent(opacity);
   return (
     <View style={styles.row}>
@@ -20,7 +18,6 @@ export function OpacitySlider({ opacity, onChange }) {
       <LeftToRightView style={styles.track}>
         <Slider
           tapToSeek
-          inverted={isRtl}
           // The native slider does not translate `aria-` props.
           accessibilityLabel={t('lipstick.opacity')}
           accessibilityValue={{ text: percentage }}
