@@ -50,7 +50,8 @@ CREATE TABLE likes (
     created_at timestamptz NOT NULL DEFAULT now(),
     PRIMARY KEY (post_id, user_id)
 );
-CREATE INDEX ON likes (user_id);
+-- Without post_id, a feed that uses this index reads all of the viewer's likes for each post.
+CREATE INDEX ON likes (user_id, post_id);
 
 CREATE TABLE reports (
     post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
