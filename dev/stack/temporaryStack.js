@@ -8,6 +8,19 @@ import getPort from 'get-port';
 import { dropDatabase, getDatabaseUrl } from './database';
 import { startStack } from './startStack';
 
+/** Below the ephemeral range, where another socket could take the port before the server binds it. */
+const FIRST_PORT = 20_000;
+const PORTS_PER_WORKER = 100;
+
+function findApiPort() {
+  const workerIndex = Number(process.env.TEST_PARALLEL_INDEX ?? 0);
+  const firstPort = FIRST_PORT + workerIndex * PORTS_PER_WORKER;
+  return getPort({
+    host: '127.0.0.1',
+    port: getPort.makeRange(firstPort, firstPort + PORTS_PER_WORKER - 1),
+  });
+}
+
 /**
  * Starts a stack on a new database and media directory, for one test or
  * benchmark. `stop` removes both.
@@ -19,7 +32,7 @@ export async function startTemporaryStack(environment) {
   const stack = await startStack({
     databaseUrl: getDatabaseUrl(databaseName),
     mediaDirectory: await mkdtemp(path.join(tmpdir(), 'lumela-media-')),
-    apiPort: await getPort({ host: '127.0.0.1' }),
+    apiPort: await findApiPort(),
     environment: {
       // Every simulated phone shares the loopback address.
       CLIENT_RATE_LIMIT_MULTIPLIER: '10000',
